@@ -1,0 +1,21 @@
+declare module '*.css'
+
+declare module '*.jpg' {
+  const assetId: number
+  export default assetId
+}
+
+declare module '*.png' {
+  const assetId: number
+  export default assetId
+}
+
+declare module '*.ttf' {
+  const assetId: number
+  export default assetId
+}
+
+declare module '*.wasm' {
+  const assetId: number
+  export default assetId
+}
