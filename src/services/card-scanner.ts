@@ -6,6 +6,19 @@ export interface RgbaImage extends Size {
   pixels: Uint8Array
 }
 
+/** The values of one element of VisionCamera's `Frame.getPlanes()`. */
+export interface YuvPlane {
+  buffer: ArrayBuffer
+  bytesPerRow: number
+  /** The sample count of a row on iOS. On Android it is `bytesPerRow / pixelStride`. */
+  width: number
+}
+
+/** An 8-bit YUV 4:2:0 frame: planes Y and interleaved CbCr on iOS, and Y, Cb and Cr on Android. */
+export interface YuvFrame extends Size {
+  planes: YuvPlane[]
+}
+
 /** The result for one camera frame, in the pixel coordinates of the unrotated frame buffer. */
 export interface FrameAnalysis {
   crop: DocumentCrop | null
@@ -15,7 +28,10 @@ export interface FrameAnalysis {
   sharpness: number
 }
 
-/** Operations on still images. Coordinates are pixels, with (0, 0) at the image's outer corner. */
+/**
+ * Operations on still images. Coordinates are pixels, with (0, 0) at the image's outer corner.
+ * An invalid argument, such as a quad that is not convex and clockwise, rejects the promise.
+ */
 export interface CardScanner {
   /** Returns the document's outline, format and orientation, or null when there is none. */
   detectQuad(image: RgbaImage): Promise<DocumentCrop | null>
