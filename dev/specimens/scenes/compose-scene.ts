@@ -46,7 +46,8 @@ function blurCanvas({ canvas }: SceneContext, sigmaPx: number): void {
   filter.delete()
 }
 
-function applySensorResponse(
+/** Applies `exposure` and `noiseSigma` to the image in place. */
+export function applySensorResponse(
   { pixels }: RgbaImage,
   { exposure = 1, noiseSigma = 0 }: SceneEffects,
   sampleRandom: RandomSampler,
