@@ -16,7 +16,11 @@ export interface PaintStyle {
 }
 
 function createGradientShader(gradient: Gradient): Shader {
-  const colors = gradient.colors.map(color => CanvasKit.parseColorString(color))
+  // CanvasKit tests `colors` with instanceof, which fails for arrays from Jest's sandbox realm.
+  const CanvasKitFloat32Array = CanvasKit.WHITE.constructor as Float32ArrayConstructor
+  const colors = CanvasKitFloat32Array.from(
+    gradient.colors.flatMap(color => [...CanvasKit.parseColorString(color)]),
+  )
   const { Clamp } = CanvasKit.TileMode
   return 'center' in gradient
     ? CanvasKit.Shader.MakeRadialGradient(gradient.center, gradient.radius, colors, null, Clamp)
