@@ -1,0 +1,7 @@
+import type { Unsubscribe } from './unsubscribe'
+
+/** Android's system back button and back gesture. */
+export interface BackButton {
+  /** While subscribed, a press calls only the most recent `listener` and does not navigate. */
+  interceptPress(listener: () => void): Unsubscribe
+}

@@ -1,0 +1,29 @@
+import type { AppState } from './app-state'
+import type { Authentication } from './authentication'
+import type { BackButton } from './back-button'
+import type { CardScanner } from './card-scanner'
+import type { Clock } from './clock'
+import type { FileStorage } from './file-storage'
+import type { KeyValueStorage } from './key-value-storage'
+import type { Network } from './network'
+import type { Notifications } from './notifications'
+import type { ScreenPrivacy } from './screen-privacy'
+import type { SystemSettings } from './system-settings'
+
+/** Everything that differs between a phone, a test and the preview. */
+export interface Services {
+  appState: AppState
+  authentication: Authentication
+  backButton: BackButton
+  cardScanner: CardScanner
+  clock: Clock
+  /** Temporary stamped copies, for the share sheet. */
+  exportFiles: FileStorage
+  /** The stored sides of the documents. */
+  imageFiles: FileStorage
+  keyValueStorage: KeyValueStorage
+  network: Network
+  notifications: Notifications
+  screenPrivacy: ScreenPrivacy
+  systemSettings: SystemSettings
+}
