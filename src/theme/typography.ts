@@ -11,6 +11,7 @@ export const TEXT_STYLES = {
   heading: { fontFamily: FONT_FAMILIES.semibold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 22 },
   label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 15, lineHeight: 22 },
+  note: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: FONT_FAMILIES.semibold, fontSize: 12, lineHeight: 16 },
@@ -19,3 +20,5 @@ export const TEXT_STYLES = {
 export type TextVariant = keyof typeof TEXT_STYLES
 
 export const MAX_FONT_SCALE = 2
+/** For headers, tab bars and toolbars, which cannot scroll. */
+export const MAX_COMPACT_FONT_SCALE = 1.3

@@ -1,0 +1,117 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { type ReactNode, useEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, View } from 'react-native'
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { ANIMATION_DURATIONS_MS, RADII } from '@/theme/dimensions'
+import { usePalette } from '@/theme/ThemeScope'
+
+import { Text } from './Text'
+import { useBottomPadding } from './use-bottom-padding'
+
+const MARGIN = 12
+const FULL_HEIGHT_SNAP_POINTS = ['100%']
+const ANIMATION_CONFIG = {
+  duration: ANIMATION_DURATIONS_MS.medium,
+  easing: Easing.out(Easing.cubic),
+}
+
+export interface SheetProps {
+  isOpen: boolean
+  /** Called when the user drags the sheet down, taps outside it or presses the back button. */
+  onClose(): void
+  title: string
+  /** By default the sheet fits and scrolls its children. At full height they scroll themselves. */
+  isFullHeight?: boolean
+  children: ReactNode
+}
+
+/** The visible part of `Sheet`: the backdrop and the draggable panel. */
+export function SheetPanel({
+  isOpen,
+  onClose,
+  title,
+  isFullHeight = false,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation()
+  const palette = usePalette()
+  const topInset = useSafeAreaInsets().top + MARGIN
+  const bottomInset = useBottomPadding()
+  const maxHeight = useSafeAreaFrame().height - topInset - bottomInset
+  const sheetRef = useRef<BottomSheet>(null)
+  const snapIndex = useSharedValue(-1)
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: snapIndex.get() + 1 }))
+
+  useEffect(() => {
+    if (isOpen) sheetRef.current?.snapToIndex(0)
+    else sheetRef.current?.forceClose()
+  }, [isOpen])
+
+  const heading = (
+    <Text role='heading' variant='title' className='pb-2'>
+      {title}
+    </Text>
+  )
+  return (
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <Pressable
+          role='button'
+          aria-label={t('common.close')}
+          onPress={() => onClose()}
+          className='flex-1 bg-black/50'
+        />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        detached
+        enablePanDownToClose
+        // The defaults merge the whole sheet into one "adjustable" accessibility element.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        handleComponent={SheetHandle}
+        animatedIndex={snapIndex}
+        animationConfigs={ANIMATION_CONFIG}
+        enableDynamicSizing={!isFullHeight}
+        enableContentPanningGesture={!isFullHeight}
+        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        maxDynamicContentSize={maxHeight}
+        topInset={topInset}
+        bottomInset={bottomInset}
+        onClose={isOpen ? onClose : undefined}
+        style={[styles.panel, { backgroundColor: palette.surface }]}
+      >
+        {isFullHeight ? (
+          <View className='flex-1 px-5'>
+            {heading}
+            {children}
+          </View>
+        ) : (
+          <BottomSheetScrollView bounces={false}>
+            <View className='px-5 pb-5'>
+              {heading}
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </>
+  )
+}
+
+function SheetHandle(): ReactNode {
+  return (
+    <View className='items-center pb-4 pt-2.5'>
+      <View className='h-1 w-9 rounded-full bg-border' />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  panel: { marginHorizontal: MARGIN, borderRadius: RADII.sheet, overflow: 'hidden' },
+})

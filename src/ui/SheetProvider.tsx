@@ -1,0 +1,26 @@
+import { PortalProvider } from '@gorhom/portal'
+import { createContext, type ReactNode, useCallback, useState } from 'react'
+import { View } from 'react-native'
+
+import type { Unsubscribe } from '@/services/unsubscribe'
+
+export const RegisterOpenSheetContext = createContext<(() => Unsubscribe) | null>(null)
+
+/** Hosts the sheets above `children`, and hides `children` from screen readers meanwhile. */
+export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
+  const [openSheetCount, setOpenSheetCount] = useState(0)
+  const registerOpenSheet = useCallback(() => {
+    setOpenSheetCount(count => count + 1)
+    return () => setOpenSheetCount(count => count - 1)
+  }, [])
+
+  return (
+    <RegisterOpenSheetContext value={registerOpenSheet}>
+      <PortalProvider>
+        <View aria-hidden={openSheetCount > 0} collapsable={false} className='flex-1'>
+          {children}
+        </View>
+      </PortalProvider>
+    </RegisterOpenSheetContext>
+  )
+}
