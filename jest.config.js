@@ -16,6 +16,7 @@ function createProject(platform, testMatch) {
       'react-native-gesture-handler/jestSetup',
       '@shopify/react-native-skia/jestSetup.js',
       './test/setup/mock-native-libraries.ts',
+      './test/setup/mock-layout.ts',
     ],
     setupFilesAfterEnv: ['./test/setup/register-native-styles.ts'],
     moduleNameMapper: {

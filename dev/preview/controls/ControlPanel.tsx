@@ -1,0 +1,26 @@
+import './controls.css'
+
+import { type ReactNode, useState } from 'react'
+
+import type { ServicesProps } from '../services-props'
+import { NotificationControls } from './NotificationControls'
+import { PhoneControls } from './PhoneControls'
+import { StorageControls } from './StorageControls'
+
+export function ControlPanel({ services }: ServicesProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false)
+  return (
+    <>
+      <button className='panel-toggle' aria-expanded={isOpen} onClick={() => setIsOpen(!isOpen)}>
+        Controls
+      </button>
+      <aside className='panel' data-open={isOpen}>
+        <h1>Stampfold preview</h1>
+        <p>These controls set the simulated phone.</p>
+        <StorageControls services={services} />
+        <PhoneControls services={services} />
+        <NotificationControls services={services} />
+      </aside>
+    </>
+  )
+}

@@ -1,0 +1,14 @@
+import cardScannerAsset from '@dev/fakes/card-scanner/card-scanner.wasm'
+import { createWasmCardScanner } from '@dev/fakes/card-scanner/wasm-card-scanner'
+import { createFakeServices, type FakeServices } from '@dev/fakes/create-fake-services'
+
+import { restorePhoneState } from './phone-state'
+import { readAssetBytes } from './read-asset-bytes'
+
+export async function createPreviewServices(): Promise<FakeServices> {
+  const services = createFakeServices({
+    cardScanner: await createWasmCardScanner(await readAssetBytes(cardScannerAsset)),
+  })
+  await restorePhoneState(services)
+  return services
+}

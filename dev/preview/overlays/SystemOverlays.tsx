@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react'
+
+import type { ServicesProps } from '../services-props'
+import { AuthenticationPrompt } from './AuthenticationPrompt'
+import { BackgroundOverlay } from './BackgroundOverlay'
+import { PermissionPrompt } from './PermissionPrompt'
+
+export function SystemOverlays({ services }: ServicesProps): ReactNode {
+  return (
+    <>
+      <PermissionPrompt
+        title='Allow Stampfold to send notifications?'
+        permission={services.notifications.permission}
+      />
+      <AuthenticationPrompt services={services} />
+      <BackgroundOverlay services={services} />
+    </>
+  )
+}

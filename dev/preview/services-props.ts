@@ -1,0 +1,5 @@
+import type { FakeServices } from '@dev/fakes/create-fake-services'
+
+export interface ServicesProps {
+  services: FakeServices
+}
