@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { existsSync, readFileSync } from 'node:fs'
 import path from 'node:path'
 
-import { AndroidConfig } from 'expo/config-plugins'
+import { AndroidConfig, XML } from 'expo/config-plugins'
 
 import privateDirectory from '@/platform/private-directory.json'
 
@@ -25,6 +25,15 @@ const EXPECTED_PERMISSIONS = [
   'com.android.vending.BILLING', // Purchases
 ]
 
+async function readPermissionDeclarations(
+  manifestPath: string,
+): Promise<AndroidConfig.Manifest.ManifestUsesPermission[]> {
+  // readAndroidManifestAsync rejects the empty <manifest /> that a library may have.
+  const xml = await XML.parseXMLAsync(readFileSync(manifestPath, 'utf8'))
+  const { manifest } = xml as Partial<AndroidConfig.Manifest.AndroidManifest>
+  return [...(manifest?.['uses-permission'] ?? []), ...(manifest?.['uses-permission-sdk-23'] ?? [])]
+}
+
 /** Covers the manifests of the app and `libraries`. Only Gradle sees those of Maven artifacts. */
 export async function checkAndroidPermissions(
   appDirectory: string,
@@ -39,11 +48,7 @@ export async function checkAndroidPermissions(
       path.join(directory, RELEASE_MANIFEST_PATH),
     ])
     .filter(existsSync)
-  const manifests = await Promise.all(manifestPaths.map(readAndroidManifestAsync))
-  const declarations = manifests.flatMap(({ manifest }) => [
-    ...(manifest['uses-permission'] ?? []),
-    ...(manifest['uses-permission-sdk-23'] ?? []),
-  ])
+  const declarations = (await Promise.all(manifestPaths.map(readPermissionDeclarations))).flat()
 
   const permissions = new Set(declarations.map(declaration => declaration.$['android:name']))
   for (const { $: attributes } of declarations) {
