@@ -1,0 +1,78 @@
+import { randomUUID } from 'expo-crypto'
+import * as z from 'zod/mini'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import type { ExportFiles } from '@/services/export-files'
+import type { Services } from '@/services/services'
+import type { ExportMimeType, Sharing } from '@/services/sharing'
+
+import { readStoredValue, writeStoredValue } from './stored-value'
+
+const EXPORTS_KEY = 'exports'
+
+const exportRecordSchema = z.object({
+  id: z.string(),
+  documentId: z.string(),
+  /** When the share sheet last opened or closed, in milliseconds since the epoch. */
+  sharedAtMs: z.number(),
+})
+
+export type ExportRecord = z.infer<typeof exportRecordSchema>
+
+export interface ExportFile {
+  fileName: string
+  mimeType: ExportMimeType
+  bytes: Uint8Array
+}
+
+export interface ExportState {
+  /** The exports that another app may still read. `startExportCleanup` deletes all others. */
+  records: readonly ExportRecord[]
+  /** The export that the share sheet is showing. */
+  openExportId: string | null
+  /** Writes `file` and opens the share sheet. Resolves when the sheet closes. */
+  shareExport(documentId: string, file: ExportFile): Promise<void>
+  setRecords(records: readonly ExportRecord[]): void
+}
+
+export function createExportStore({
+  clock,
+  exportFiles,
+  keyValueStorage,
+  sharing,
+}: Pick<Services, 'clock' | 'keyValueStorage'> & {
+  exportFiles: ExportFiles
+  sharing: Sharing
+}): StoreApi<ExportState> {
+  return createStore<ExportState>((set, get) => {
+    function saveRecord(id: string, documentId: string): void {
+      const otherRecords = get().records.filter(record => record.id !== id)
+      get().setRecords([...otherRecords, { id, documentId, sharedAtMs: clock.getNow().getTime() }])
+    }
+
+    return {
+      records: readStoredValue(keyValueStorage, EXPORTS_KEY, z.array(exportRecordSchema)) ?? [],
+      openExportId: null,
+
+      async shareExport(documentId, { fileName, mimeType, bytes }) {
+        const id = randomUUID()
+        const shouldRetainFile = sharing.canReceiverReadLater()
+        set({ openExportId: id })
+        try {
+          const fileUri = exportFiles.writeExport(id, fileName, bytes)
+          // Saved before the sheet opens too, because the system may end the app while it is open.
+          if (shouldRetainFile) saveRecord(id, documentId)
+          await sharing.shareFile(fileUri, mimeType)
+          if (shouldRetainFile) saveRecord(id, documentId)
+        } finally {
+          set({ openExportId: null })
+        }
+      },
+
+      setRecords(records) {
+        writeStoredValue(keyValueStorage, EXPORTS_KEY, records)
+        set({ records })
+      },
+    }
+  })
+}
