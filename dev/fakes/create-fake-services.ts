@@ -5,6 +5,7 @@ import { createFakeAppState, type FakeAppState } from './fake-app-state'
 import { createFakeAuthentication, type FakeAuthentication } from './fake-authentication'
 import { createFakeBackButton, type FakeBackButton } from './fake-back-button'
 import { createFakeClock, type FakeClock } from './fake-clock'
+import { createFakeDatePicker, type FakeDatePicker } from './fake-date-picker'
 import { createFakeFileStorage, type FakeFileStorage } from './fake-file-storage'
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './fake-key-value-storage'
 import { createFakeNetwork, type FakeNetwork } from './fake-network'
@@ -17,6 +18,7 @@ export interface FakeServices extends Services {
   authentication: FakeAuthentication
   backButton: FakeBackButton
   clock: FakeClock
+  datePicker: FakeDatePicker
   exportFiles: FakeFileStorage
   imageFiles: FakeFileStorage
   keyValueStorage: FakeKeyValueStorage
@@ -41,6 +43,7 @@ export function createFakeServices({ cardScanner }: FakeServicesOptions): FakeSe
     backButton: createFakeBackButton(),
     cardScanner,
     clock,
+    datePicker: createFakeDatePicker(),
     exportFiles: createFakeFileStorage(),
     imageFiles: createFakeFileStorage(),
     keyValueStorage: createFakeKeyValueStorage(),

@@ -11,6 +11,7 @@ import { addDays } from 'date-fns/addDays'
 import { type DocumentDetails, type EncodedSide, MAX_FIELD_LENGTHS } from '@/domain/document'
 import { formatLocalDate } from '@/domain/local-date'
 import { createDocumentStore } from '@/store/document-store'
+import { createSettingsStore } from '@/store/settings-store'
 
 import { readAssetBytes } from './read-asset-bytes'
 
@@ -93,6 +94,9 @@ export async function addSampleDocuments(
   wallet: SampleWallet,
 ): Promise<void> {
   const { createDocument } = createDocumentStore(services, () => true).getState()
+  createSettingsStore(services)
+    .getState()
+    .updateSettings({ hasSeenBackupNotice: wallet !== 'empty' })
   const now = services.clock.getNow()
   for (const { details, daysUntilExpiry, front, back } of SAMPLES_BY_WALLET[wallet]) {
     const expiryDate =

@@ -5,6 +5,7 @@ import { createDeviceAuthentication } from './authentication'
 import { createDeviceBackButton } from './back-button'
 import { createDeviceCardScanner } from './card-scanner'
 import { createDeviceClock } from './clock'
+import { createDeviceDatePicker } from './date-picker'
 import { createDeviceFileStorage } from './file-storage'
 import { createDeviceKeyValueStorage } from './key-value-storage'
 import { createDeviceNetwork } from './network'
@@ -20,6 +21,7 @@ export function createDeviceServices(): Services {
     backButton: createDeviceBackButton(),
     cardScanner: createDeviceCardScanner(),
     clock: createDeviceClock(),
+    datePicker: createDeviceDatePicker(),
     exportFiles: createDeviceFileStorage(createCacheDirectory('exports')),
     imageFiles: createDeviceFileStorage(createPrivateDirectory('images')),
     keyValueStorage: createDeviceKeyValueStorage(createPrivateDirectory('mmkv')),

@@ -3,6 +3,7 @@ import type { Authentication } from './authentication'
 import type { BackButton } from './back-button'
 import type { CardScanner } from './card-scanner'
 import type { Clock } from './clock'
+import type { DatePicker } from './date-picker'
 import type { FileStorage } from './file-storage'
 import type { KeyValueStorage } from './key-value-storage'
 import type { Network } from './network'
@@ -17,6 +18,7 @@ export interface Services {
   backButton: BackButton
   cardScanner: CardScanner
   clock: Clock
+  datePicker: DatePicker
   /** Temporary stamped copies, for the share sheet. */
   exportFiles: FileStorage
   /** The stored sides of the documents. */

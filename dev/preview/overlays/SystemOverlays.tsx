@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import type { ServicesProps } from '../services-props'
 import { AuthenticationPrompt } from './AuthenticationPrompt'
 import { BackgroundOverlay } from './BackgroundOverlay'
+import { DatePickerPrompt } from './DatePickerPrompt'
 import { PermissionPrompt } from './PermissionPrompt'
 
 export function SystemOverlays({ services }: ServicesProps): ReactNode {
@@ -12,6 +13,7 @@ export function SystemOverlays({ services }: ServicesProps): ReactNode {
         title='Allow Stampfold to send notifications?'
         permission={services.notifications.permission}
       />
+      <DatePickerPrompt services={services} />
       <AuthenticationPrompt services={services} />
       <BackgroundOverlay services={services} />
     </>
