@@ -1,9 +1,13 @@
 import { loadNodeCardScanner } from '@dev/fakes/card-scanner/load-node-card-scanner'
 import { createFakeServices } from '@dev/fakes/create-fake-services'
+import { createNodeFontFiles } from '@dev/fakes/node-font-files'
 
 /** Returns the fakes, with the clock at noon local time on 2027-01-08. */
 export async function createTestServices() {
-  const services = createFakeServices({ cardScanner: await loadNodeCardScanner() })
+  const services = createFakeServices({
+    cardScanner: await loadNodeCardScanner(),
+    fontFiles: createNodeFontFiles(),
+  })
   services.clock.setTime(new Date(2027, 0, 8, 12))
   return services
 }

@@ -1,3 +1,4 @@
+import type { FontFiles } from '@/services/font-files'
 import type { Services } from '@/services/services'
 
 import type { WasmCardScanner } from './card-scanner/wasm-card-scanner'
@@ -6,11 +7,14 @@ import { createFakeAuthentication, type FakeAuthentication } from './fake-authen
 import { createFakeBackButton, type FakeBackButton } from './fake-back-button'
 import { createFakeClock, type FakeClock } from './fake-clock'
 import { createFakeDatePicker, type FakeDatePicker } from './fake-date-picker'
+import { createFakeExportFiles, type FakeExportFiles } from './fake-export-files'
 import { createFakeFileStorage, type FakeFileStorage } from './fake-file-storage'
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './fake-key-value-storage'
 import { createFakeNetwork, type FakeNetwork } from './fake-network'
 import { createFakeNotifications, type FakeNotifications } from './fake-notifications'
+import { createFakeRegion, type FakeRegion } from './fake-region'
 import { createFakeScreenPrivacy, type FakeScreenPrivacy } from './fake-screen-privacy'
+import { createFakeSharing, type FakeSharing } from './fake-sharing'
 import { createFakeSystemSettings, type FakeSystemSettings } from './fake-system-settings'
 
 export interface FakeServices extends Services {
@@ -19,23 +23,27 @@ export interface FakeServices extends Services {
   backButton: FakeBackButton
   clock: FakeClock
   datePicker: FakeDatePicker
-  exportFiles: FakeFileStorage
+  exportFiles: FakeExportFiles
   imageFiles: FakeFileStorage
   keyValueStorage: FakeKeyValueStorage
   network: FakeNetwork
   notifications: FakeNotifications
+  region: FakeRegion
   screenPrivacy: FakeScreenPrivacy
+  sharing: FakeSharing
   systemSettings: FakeSystemSettings
 }
 
 /** The parts that the browser and Node load differently. */
 interface FakeServicesOptions {
   cardScanner: WasmCardScanner
+  fontFiles: FontFiles
 }
 
-export function createFakeServices({ cardScanner }: FakeServicesOptions): FakeServices {
+export function createFakeServices({ cardScanner, fontFiles }: FakeServicesOptions): FakeServices {
   const appState = createFakeAppState()
   const clock = createFakeClock()
+  const exportFiles = createFakeExportFiles()
   const network = createFakeNetwork()
   return {
     appState,
@@ -44,12 +52,15 @@ export function createFakeServices({ cardScanner }: FakeServicesOptions): FakeSe
     cardScanner,
     clock,
     datePicker: createFakeDatePicker(),
-    exportFiles: createFakeFileStorage(),
+    exportFiles,
+    fontFiles,
     imageFiles: createFakeFileStorage(),
     keyValueStorage: createFakeKeyValueStorage(),
     network,
     notifications: createFakeNotifications(),
+    region: createFakeRegion(),
     screenPrivacy: createFakeScreenPrivacy(),
+    sharing: createFakeSharing(exportFiles),
     systemSettings: createFakeSystemSettings(appState),
   }
 }

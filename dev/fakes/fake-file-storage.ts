@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla'
 
+import { encodeBase64 } from '@/domain/base64'
 import type { FileStorage } from '@/services/file-storage'
 
 import type { Fake } from './fake'
 
-const BYTES_PER_CHUNK = 8192
 const NO_BYTES = new Uint8Array()
 
 interface FakeFileStorageState {
@@ -16,18 +16,9 @@ export type FakeFileStorage = Fake<FileStorage, FakeFileStorageState>
 
 const base64ByBytes = new WeakMap<Uint8Array, string>()
 
-function encodeBase64(bytes: Uint8Array): string {
-  let binary = ''
-  for (let offset = 0; offset < bytes.length; offset += BYTES_PER_CHUNK) {
-    binary += String.fromCharCode(...bytes.subarray(offset, offset + BYTES_PER_CHUNK))
-  }
-  return btoa(binary)
-}
-
 function createDataUri(fileName: string, bytes: Uint8Array): string {
   if (!base64ByBytes.has(bytes)) base64ByBytes.set(bytes, encodeBase64(bytes))
-  const mimeType = fileName.endsWith('.pdf') ? 'application/pdf' : 'image/jpeg'
-  return `data:${mimeType};name=${fileName};base64,${base64ByBytes.get(bytes)}`
+  return `data:image/jpeg;name=${fileName};base64,${base64ByBytes.get(bytes)}`
 }
 
 /** Keeps files in memory. Its URIs are data URIs, with the file name in the `name` parameter. */

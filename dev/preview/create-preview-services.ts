@@ -1,6 +1,7 @@
 import cardScannerAsset from '@dev/fakes/card-scanner/card-scanner.wasm'
 import { createWasmCardScanner } from '@dev/fakes/card-scanner/wasm-card-scanner'
 import { createFakeServices, type FakeServices } from '@dev/fakes/create-fake-services'
+import boldFont from '@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'
 
 import { restorePhoneState } from './phone-state'
 import { readAssetBytes } from './read-asset-bytes'
@@ -8,6 +9,7 @@ import { readAssetBytes } from './read-asset-bytes'
 export async function createPreviewServices(): Promise<FakeServices> {
   const services = createFakeServices({
     cardScanner: await createWasmCardScanner(await readAssetBytes(cardScannerAsset)),
+    fontFiles: { readBoldFont: () => readAssetBytes(boldFont) },
   })
   await restorePhoneState(services)
   return services

@@ -6,11 +6,15 @@ import { createDeviceBackButton } from './back-button'
 import { createDeviceCardScanner } from './card-scanner'
 import { createDeviceClock } from './clock'
 import { createDeviceDatePicker } from './date-picker'
+import { createDeviceExportFiles } from './export-files'
 import { createDeviceFileStorage } from './file-storage'
+import { createDeviceFontFiles } from './font-files'
 import { createDeviceKeyValueStorage } from './key-value-storage'
 import { createDeviceNetwork } from './network'
 import { createDeviceNotifications } from './notifications'
+import { createDeviceRegion } from './region'
 import { createDeviceScreenPrivacy } from './screen-privacy'
+import { createDeviceSharing } from './sharing'
 import { createCacheDirectory, createPrivateDirectory } from './storage-directories'
 import { createDeviceSystemSettings } from './system-settings'
 
@@ -22,12 +26,15 @@ export function createDeviceServices(): Services {
     cardScanner: createDeviceCardScanner(),
     clock: createDeviceClock(),
     datePicker: createDeviceDatePicker(),
-    exportFiles: createDeviceFileStorage(createCacheDirectory('exports')),
+    exportFiles: createDeviceExportFiles(createCacheDirectory('exports')),
+    fontFiles: createDeviceFontFiles(),
     imageFiles: createDeviceFileStorage(createPrivateDirectory('images')),
     keyValueStorage: createDeviceKeyValueStorage(createPrivateDirectory('mmkv')),
     network: createDeviceNetwork(),
     notifications: createDeviceNotifications(),
+    region: createDeviceRegion(),
     screenPrivacy: createDeviceScreenPrivacy(),
+    sharing: createDeviceSharing(),
     systemSettings: createDeviceSystemSettings(),
   }
 }

@@ -4,15 +4,11 @@ import type { FileStorage } from '@/services/file-storage'
 
 export function createDeviceFileStorage(directory: Directory): FileStorage {
   return {
-    listFileNames: () => (directory.exists ? directory.list().map(entry => entry.name) : []),
+    listFileNames: () => directory.list().map(entry => entry.name),
     hasFile: fileName => new File(directory, fileName).exists,
     getFileUri: fileName => new File(directory, fileName).uri,
     readFile: fileName => new File(directory, fileName).bytes(),
-    writeFile(fileName, bytes) {
-      const file = new File(directory, fileName)
-      file.create({ intermediates: true, overwrite: true })
-      file.write(bytes)
-    },
+    writeFile: (fileName, bytes) => new File(directory, fileName).write(bytes),
     deleteFile(fileName) {
       const file = new File(directory, fileName)
       if (file.exists) file.delete()

@@ -4,11 +4,15 @@ import type { BackButton } from './back-button'
 import type { CardScanner } from './card-scanner'
 import type { Clock } from './clock'
 import type { DatePicker } from './date-picker'
+import type { ExportFiles } from './export-files'
 import type { FileStorage } from './file-storage'
+import type { FontFiles } from './font-files'
 import type { KeyValueStorage } from './key-value-storage'
 import type { Network } from './network'
 import type { Notifications } from './notifications'
+import type { Region } from './region'
 import type { ScreenPrivacy } from './screen-privacy'
+import type { Sharing } from './sharing'
 import type { SystemSettings } from './system-settings'
 
 /** Everything that differs between a phone, a test and the preview. */
@@ -20,12 +24,15 @@ export interface Services {
   clock: Clock
   datePicker: DatePicker
   /** Temporary stamped copies, for the share sheet. */
-  exportFiles: FileStorage
+  exportFiles: ExportFiles
+  fontFiles: FontFiles
   /** The stored sides of the documents. */
   imageFiles: FileStorage
   keyValueStorage: KeyValueStorage
   network: Network
   notifications: Notifications
+  region: Region
   screenPrivacy: ScreenPrivacy
+  sharing: Sharing
   systemSettings: SystemSettings
 }

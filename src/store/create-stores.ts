@@ -5,6 +5,7 @@ import type { Services } from '@/services/services'
 import { createDiagnosticsStore, type DiagnosticsState } from './diagnostics-store'
 import { createDocumentStore, type DocumentState } from './document-store'
 import { createEntitlementStore, type EntitlementState } from './entitlement-store'
+import { createExportStore, type ExportState } from './export-store'
 import { createLockStore, type LockState } from './lock-store'
 import { createSettingsStore, type SettingsState } from './settings-store'
 
@@ -12,6 +13,7 @@ export interface Stores {
   diagnosticsStore: StoreApi<DiagnosticsState>
   documentStore: StoreApi<DocumentState>
   entitlementStore: StoreApi<EntitlementState>
+  exportStore: StoreApi<ExportState>
   lockStore: StoreApi<LockState>
   settingsStore: StoreApi<SettingsState>
 }
@@ -26,6 +28,7 @@ export function createStores(services: Services): Stores {
     diagnosticsStore: createDiagnosticsStore(services),
     documentStore: createDocumentStore(services, isPro),
     entitlementStore,
+    exportStore: createExportStore(services),
     lockStore: createLockStore(services, isLockEnabled),
     settingsStore,
   }

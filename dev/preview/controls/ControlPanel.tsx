@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react'
 import type { ServicesProps } from '../services-props'
 import { NotificationControls } from './NotificationControls'
 import { PhoneControls } from './PhoneControls'
+import { SharingControls } from './SharingControls'
 import { StorageControls } from './StorageControls'
 
 export function ControlPanel({ services }: ServicesProps): ReactNode {
@@ -19,6 +20,7 @@ export function ControlPanel({ services }: ServicesProps): ReactNode {
         <p>These controls set the simulated phone.</p>
         <StorageControls services={services} />
         <PhoneControls services={services} />
+        <SharingControls services={services} />
         <NotificationControls services={services} />
       </aside>
     </>

@@ -5,6 +5,7 @@ import { AuthenticationPrompt } from './AuthenticationPrompt'
 import { BackgroundOverlay } from './BackgroundOverlay'
 import { DatePickerPrompt } from './DatePickerPrompt'
 import { PermissionPrompt } from './PermissionPrompt'
+import { ShareSheet } from './ShareSheet'
 
 export function SystemOverlays({ services }: ServicesProps): ReactNode {
   return (
@@ -14,6 +15,7 @@ export function SystemOverlays({ services }: ServicesProps): ReactNode {
         permission={services.notifications.permission}
       />
       <DatePickerPrompt services={services} />
+      <ShareSheet services={services} />
       <AuthenticationPrompt services={services} />
       <BackgroundOverlay services={services} />
     </>
