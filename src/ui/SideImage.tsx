@@ -19,11 +19,20 @@ interface SideImageProps {
   maxSize: Size
   /** Omit it for a decorative thumbnail. */
   label?: string
+  /** Decodes the image at its displayed size instead of its full size. */
+  isThumbnail?: boolean
   onError?(): void
 }
 
 /** One side of a document, with the rounded corners of a real card. */
-export function SideImage({ uri, layout, maxSize, label, onError }: SideImageProps): ReactNode {
+export function SideImage({
+  uri,
+  layout,
+  maxSize,
+  label,
+  isThumbnail = false,
+  onError,
+}: SideImageProps): ReactNode {
   const { t } = useTranslation()
   const [failedUri, setFailedUri] = useState<string | null>(null)
   const { width, height } = fitRect(getSideSizeMm(layout), maxSize)
@@ -46,7 +55,9 @@ export function SideImage({ uri, layout, maxSize, label, onError }: SideImagePro
           // The default policy would copy the scan into the disk cache.
           cachePolicy='memory'
           recyclingKey={uri}
-          contentFit='fill'
+          // expo-image never downscales with 'fill'.
+          contentFit={isThumbnail ? 'cover' : 'fill'}
+          enforceEarlyResizing={isThumbnail}
           style={StyleSheet.absoluteFill}
           onError={() => {
             setFailedUri(uri)
