@@ -40,3 +40,7 @@ export function encodeJpeg(image: SkImage): Uint8Array {
   jpegBytes.set(body, header.length)
   return jpegBytes
 }
+
+export function encodeJpegDataUri(image: SkImage): string {
+  return `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY)}`
+}
