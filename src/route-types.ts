@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack'
 
 import type { SideName } from '@/domain/document-format'
+import type { PickedPhoto } from '@/services/photo-picker'
 
 export type CaptureSource = 'camera' | 'import'
 
@@ -18,7 +19,12 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   /** Without `target` it creates a document; with it, it replaces or adds one side. */
-  Capture: { source: CaptureSource; target?: { documentId: string; side: SideName } }
+  Capture: {
+    source: CaptureSource
+    target?: { documentId: string; side: SideName }
+    /** A photo that was picked while Android had destroyed the activity. */
+    pendingPhoto?: PickedPhoto
+  }
   Document: { documentId: string }
   EditDocument: { documentId: string }
   SideViewer: { documentId: string; side: SideName }

@@ -12,6 +12,7 @@ import { createFakeFileStorage, type FakeFileStorage } from './fake-file-storage
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './fake-key-value-storage'
 import { createFakeNetwork, type FakeNetwork } from './fake-network'
 import { createFakeNotifications, type FakeNotifications } from './fake-notifications'
+import { createFakePhotoPicker, type FakePhotoPicker, type PhotoCodec } from './fake-photo-picker'
 import { createFakeRegion, type FakeRegion } from './fake-region'
 import { createFakeScreenPrivacy, type FakeScreenPrivacy } from './fake-screen-privacy'
 import { createFakeSharing, type FakeSharing } from './fake-sharing'
@@ -28,6 +29,7 @@ export interface FakeServices extends Services {
   keyValueStorage: FakeKeyValueStorage
   network: FakeNetwork
   notifications: FakeNotifications
+  photoPicker: FakePhotoPicker
   region: FakeRegion
   screenPrivacy: FakeScreenPrivacy
   sharing: FakeSharing
@@ -38,9 +40,14 @@ export interface FakeServices extends Services {
 interface FakeServicesOptions {
   cardScanner: WasmCardScanner
   fontFiles: FontFiles
+  photoCodec: PhotoCodec
 }
 
-export function createFakeServices({ cardScanner, fontFiles }: FakeServicesOptions): FakeServices {
+export function createFakeServices({
+  cardScanner,
+  fontFiles,
+  photoCodec,
+}: FakeServicesOptions): FakeServices {
   const appState = createFakeAppState()
   const clock = createFakeClock()
   const exportFiles = createFakeExportFiles()
@@ -58,6 +65,7 @@ export function createFakeServices({ cardScanner, fontFiles }: FakeServicesOptio
     keyValueStorage: createFakeKeyValueStorage(),
     network,
     notifications: createFakeNotifications(),
+    photoPicker: createFakePhotoPicker(photoCodec),
     region: createFakeRegion(),
     screenPrivacy: createFakeScreenPrivacy(),
     sharing: createFakeSharing(exportFiles),

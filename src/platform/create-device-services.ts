@@ -12,6 +12,7 @@ import { createDeviceFontFiles } from './font-files'
 import { createDeviceKeyValueStorage } from './key-value-storage'
 import { createDeviceNetwork } from './network'
 import { createDeviceNotifications } from './notifications'
+import { createDevicePhotoPicker } from './photo-picker'
 import { createDeviceRegion } from './region'
 import { createDeviceScreenPrivacy } from './screen-privacy'
 import { createDeviceSharing } from './sharing'
@@ -32,6 +33,7 @@ export function createDeviceServices(): Services {
     keyValueStorage: createDeviceKeyValueStorage(createPrivateDirectory('mmkv')),
     network: createDeviceNetwork(),
     notifications: createDeviceNotifications(),
+    photoPicker: createDevicePhotoPicker(),
     region: createDeviceRegion(),
     screenPrivacy: createDeviceScreenPrivacy(),
     sharing: createDeviceSharing(),

@@ -10,6 +10,7 @@ import type { FontFiles } from './font-files'
 import type { KeyValueStorage } from './key-value-storage'
 import type { Network } from './network'
 import type { Notifications } from './notifications'
+import type { PhotoPicker } from './photo-picker'
 import type { Region } from './region'
 import type { ScreenPrivacy } from './screen-privacy'
 import type { Sharing } from './sharing'
@@ -31,6 +32,7 @@ export interface Services {
   keyValueStorage: KeyValueStorage
   network: Network
   notifications: Notifications
+  photoPicker: PhotoPicker
   region: Region
   screenPrivacy: ScreenPrivacy
   sharing: Sharing

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react'
 import type { ServicesProps } from '../services-props'
 import { NotificationControls } from './NotificationControls'
 import { PhoneControls } from './PhoneControls'
+import { PhotoPickerControls } from './PhotoPickerControls'
 import { SharingControls } from './SharingControls'
 import { StorageControls } from './StorageControls'
 
@@ -21,6 +22,7 @@ export function ControlPanel({ services }: ServicesProps): ReactNode {
         <StorageControls services={services} />
         <PhoneControls services={services} />
         <SharingControls services={services} />
+        <PhotoPickerControls photoPicker={services.photoPicker} />
         <NotificationControls services={services} />
       </aside>
     </>

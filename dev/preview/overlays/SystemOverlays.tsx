@@ -5,6 +5,7 @@ import { AuthenticationPrompt } from './AuthenticationPrompt'
 import { BackgroundOverlay } from './BackgroundOverlay'
 import { DatePickerPrompt } from './DatePickerPrompt'
 import { PermissionPrompt } from './PermissionPrompt'
+import { PhotoPickerSheet } from './PhotoPickerSheet'
 import { ShareSheet } from './ShareSheet'
 
 export function SystemOverlays({ services }: ServicesProps): ReactNode {
@@ -16,6 +17,7 @@ export function SystemOverlays({ services }: ServicesProps): ReactNode {
       />
       <DatePickerPrompt services={services} />
       <ShareSheet services={services} />
+      <PhotoPickerSheet photoPicker={services.photoPicker} />
       <AuthenticationPrompt services={services} />
       <BackgroundOverlay services={services} />
     </>
