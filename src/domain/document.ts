@@ -25,7 +25,7 @@ export type DocumentType = (typeof DOCUMENT_TYPES)[number]
 
 export const MAX_FIELD_LENGTHS = { title: 60, holderName: 80, number: 30, notes: 500 }
 
-const documentDetailsSchema = z.object({
+export const documentDetailsSchema = z.object({
   type: z.enum(DOCUMENT_TYPES),
   title: z.string().check(z.minLength(1), z.maxLength(MAX_FIELD_LENGTHS.title)),
   holderName: z.nullable(z.string().check(z.maxLength(MAX_FIELD_LENGTHS.holderName))),
