@@ -1,0 +1,42 @@
+import { subscribeToForeground } from '@/services/app-state'
+import type { Services } from '@/services/services'
+import { combineSubscriptions, type Unsubscribe } from '@/services/unsubscribe'
+
+import type { Stores } from './create-stores'
+
+/** Reads the entitlement from the store. When it rejects, the cached entitlement still applies. */
+export async function refreshEntitlement(
+  { billing, network }: Services,
+  { entitlementStore }: Stores,
+): Promise<void> {
+  entitlementStore.getState().checkExpiry()
+  const previous = entitlementStore.getState()
+  const entitlement = await billing.getEntitlement()
+
+  if (previous.isPro && !entitlement.isPro) {
+    // An unreachable store answers from a cache that lacks renewals. `getProducts` needs the
+    // store's server, so it rejects in that case.
+    if (!(await network.isConnected())) return
+    await billing.getProducts()
+  }
+
+  // A purchase that completed during these requests is newer than their result.
+  const current = entitlementStore.getState()
+  const isSuperseded = current.isPro && current.entitlement !== previous.entitlement
+  if (!isSuperseded) current.applyEntitlement(entitlement)
+}
+
+/** Runs `refreshEntitlement` now and on each foreground, and applies the store's own updates. */
+export function startEntitlementSync(services: Services, stores: Stores): Unsubscribe {
+  function startRefresh(): void {
+    refreshEntitlement(services, stores).catch(error =>
+      stores.diagnosticsStore.getState().recordError('refreshEntitlement', error),
+    )
+  }
+
+  startRefresh()
+  return combineSubscriptions(
+    services.billing.onEntitlementChange(stores.entitlementStore.getState().applyEntitlement),
+    subscribeToForeground(services.appState, startRefresh),
+  )
+}
