@@ -1,0 +1,39 @@
+import { clampPoint } from './bounds'
+import { getDistance, mapQuad, type Quad } from './geometry'
+import { CORNER_INDICES, getSide } from './quad'
+import { replaceSide } from './quad-drag'
+import { isChangeAllowed, type QuadLimits } from './quad-limits'
+import type { QuadHandle } from './quad-handles'
+
+const MIN_SNAP_DISTANCE_PX = 0.5
+/** Two sides that meet at a flat angle can intersect far from where either was released. */
+const MAX_SNAP_DISTANCE_TO_RADIUS_RATIO = 2
+
+export interface SnapRequest {
+  quad: Quad
+  handle: QuadHandle
+  searchRadiusPx: number
+}
+
+/**
+ * Moves the request's handle, and nothing else, to its position in `refinedQuad`. Returns null
+ * when no edge is near, or when the result would break `limits`.
+ */
+export function snapHandle(
+  { quad, handle, searchRadiusPx }: SnapRequest,
+  refinedQuad: Quad,
+  limits: QuadLimits,
+): Quad | null {
+  const snappedQuad =
+    handle.kind === 'edge'
+      ? replaceSide(quad, handle.index, getSide(refinedQuad, handle.index), limits.bounds)
+      : mapQuad(quad, (corner, index) =>
+          index === handle.index ? clampPoint(refinedQuad[index], limits.bounds) : corner,
+        )
+  const distancePx = Math.max(
+    ...CORNER_INDICES.map(index => getDistance(quad[index], snappedQuad[index])),
+  )
+  const isNear = distancePx <= searchRadiusPx * MAX_SNAP_DISTANCE_TO_RADIUS_RATIO
+  const hasMoved = distancePx >= MIN_SNAP_DISTANCE_PX
+  return hasMoved && isNear && isChangeAllowed(quad, snappedQuad, limits) ? snappedQuad : null
+}
