@@ -8,6 +8,7 @@ import { useColorScheme } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 
+import { RewardedAdHost } from '@/pages/ads/RewardedAdHost'
 import { ErrorBoundary } from '@/pages/crash/ErrorBoundary'
 import { LockGate } from '@/pages/lock/LockGate'
 import type { Services } from '@/services/services'
@@ -34,9 +35,11 @@ function AppContent(): ReactNode {
     <ThemeScope scheme={appearance === 'system' ? systemScheme : appearance}>
       <LockGate>
         <ErrorBoundary onError={error => recordError('render', error)}>
-          <SheetProvider>
-            <Routes />
-          </SheetProvider>
+          <RewardedAdHost>
+            <SheetProvider>
+              <Routes />
+            </SheetProvider>
+          </RewardedAdHost>
           <ToastHost />
         </ErrorBoundary>
       </LockGate>

@@ -2,9 +2,11 @@ import type { FontFiles } from '@/services/font-files'
 import type { Services } from '@/services/services'
 
 import type { WasmCardScanner } from './card-scanner/wasm-card-scanner'
+import { createFakeAds, type FakeAds } from './fake-ads'
 import { createFakeAppState, type FakeAppState } from './fake-app-state'
 import { createFakeAuthentication, type FakeAuthentication } from './fake-authentication'
 import { createFakeBackButton, type FakeBackButton } from './fake-back-button'
+import { createFakeBilling, type FakeBilling } from './fake-billing'
 import { createFakeClock, type FakeClock } from './fake-clock'
 import { createFakeDatePicker, type FakeDatePicker } from './fake-date-picker'
 import { createFakeExportFiles, type FakeExportFiles } from './fake-export-files'
@@ -19,9 +21,11 @@ import { createFakeSharing, type FakeSharing } from './fake-sharing'
 import { createFakeSystemSettings, type FakeSystemSettings } from './fake-system-settings'
 
 export interface FakeServices extends Services {
+  ads: FakeAds
   appState: FakeAppState
   authentication: FakeAuthentication
   backButton: FakeBackButton
+  billing: FakeBilling
   clock: FakeClock
   datePicker: FakeDatePicker
   exportFiles: FakeExportFiles
@@ -53,9 +57,11 @@ export function createFakeServices({
   const exportFiles = createFakeExportFiles()
   const network = createFakeNetwork()
   return {
+    ads: createFakeAds(network),
     appState,
     authentication: createFakeAuthentication(),
     backButton: createFakeBackButton(),
+    billing: createFakeBilling({ clock, network }, appState),
     cardScanner,
     clock,
     datePicker: createFakeDatePicker(),

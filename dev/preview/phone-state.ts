@@ -14,6 +14,7 @@ function getPersistentStates(services: FakeServices): [string, PersistentState][
   return [
     ['keyValueStorage', services.keyValueStorage.state],
     ['imageFiles', services.imageFiles.state],
+    ['storeAccount', services.billing.account.state],
     ['clock', services.clock.state],
   ]
 }

@@ -1,8 +1,10 @@
 import type { Services } from '@/services/services'
 
+import { createDeviceAds } from './ads'
 import { createDeviceAppState } from './app-state'
 import { createDeviceAuthentication } from './authentication'
 import { createDeviceBackButton } from './back-button'
+import { createDeviceBilling } from './billing'
 import { createDeviceCardScanner } from './card-scanner'
 import { createDeviceClock } from './clock'
 import { createDeviceDatePicker } from './date-picker'
@@ -20,18 +22,22 @@ import { createCacheDirectory, createPrivateDirectory } from './storage-director
 import { createDeviceSystemSettings } from './system-settings'
 
 export function createDeviceServices(): Services {
+  const clock = createDeviceClock()
+  const network = createDeviceNetwork()
   return {
+    ads: createDeviceAds(network),
     appState: createDeviceAppState(),
     authentication: createDeviceAuthentication(),
     backButton: createDeviceBackButton(),
+    billing: createDeviceBilling(clock),
     cardScanner: createDeviceCardScanner(),
-    clock: createDeviceClock(),
+    clock,
     datePicker: createDeviceDatePicker(),
     exportFiles: createDeviceExportFiles(createCacheDirectory('exports')),
     fontFiles: createDeviceFontFiles(),
     imageFiles: createDeviceFileStorage(createPrivateDirectory('images')),
     keyValueStorage: createDeviceKeyValueStorage(createPrivateDirectory('mmkv')),
-    network: createDeviceNetwork(),
+    network,
     notifications: createDeviceNotifications(),
     photoPicker: createDevicePhotoPicker(),
     region: createDeviceRegion(),

@@ -1,6 +1,8 @@
+import type { Ads } from './ads'
 import type { AppState } from './app-state'
 import type { Authentication } from './authentication'
 import type { BackButton } from './back-button'
+import type { Billing } from './billing'
 import type { CardScanner } from './card-scanner'
 import type { Clock } from './clock'
 import type { DatePicker } from './date-picker'
@@ -18,9 +20,11 @@ import type { SystemSettings } from './system-settings'
 
 /** Everything that differs between a phone, a test and the preview. */
 export interface Services {
+  ads: Ads
   appState: AppState
   authentication: Authentication
   backButton: BackButton
+  billing: Billing
   cardScanner: CardScanner
   clock: Clock
   datePicker: DatePicker

@@ -2,6 +2,7 @@ import type { Services } from '@/services/services'
 import { combineSubscriptions, type Unsubscribe } from '@/services/unsubscribe'
 
 import type { Stores } from './create-stores'
+import { startEntitlementSync } from './entitlement-sync'
 import { startExportCleanup } from './export-cleanup'
 import { startReminderSync } from './reminder-sync'
 
@@ -9,6 +10,7 @@ import { startReminderSync } from './reminder-sync'
 export function startBackgroundTasks(services: Services, stores: Stores): Unsubscribe {
   return combineSubscriptions(
     services.appState.onStatusChange(stores.lockStore.getState().handleAppStatusChange),
+    startEntitlementSync(services, stores),
     startExportCleanup(services, stores),
     startReminderSync(services, stores),
   )

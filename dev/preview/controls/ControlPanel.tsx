@@ -3,6 +3,7 @@ import './controls.css'
 import { type ReactNode, useState } from 'react'
 
 import type { ServicesProps } from '../services-props'
+import { BillingControls } from './BillingControls'
 import { NotificationControls } from './NotificationControls'
 import { PhoneControls } from './PhoneControls'
 import { PhotoPickerControls } from './PhotoPickerControls'
@@ -23,6 +24,7 @@ export function ControlPanel({ services }: ServicesProps): ReactNode {
         <PhoneControls services={services} />
         <SharingControls services={services} />
         <PhotoPickerControls photoPicker={services.photoPicker} />
+        <BillingControls services={services} />
         <NotificationControls services={services} />
       </aside>
     </>

@@ -6,6 +6,7 @@ import { BackgroundOverlay } from './BackgroundOverlay'
 import { DatePickerPrompt } from './DatePickerPrompt'
 import { PermissionPrompt } from './PermissionPrompt'
 import { PhotoPickerSheet } from './PhotoPickerSheet'
+import { PurchaseDialog } from './PurchaseDialog'
 import { ShareSheet } from './ShareSheet'
 
 export function SystemOverlays({ services }: ServicesProps): ReactNode {
@@ -20,6 +21,7 @@ export function SystemOverlays({ services }: ServicesProps): ReactNode {
       <PhotoPickerSheet photoPicker={services.photoPicker} />
       <AuthenticationPrompt services={services} />
       <BackgroundOverlay services={services} />
+      <PurchaseDialog services={services} />
     </>
   )
 }

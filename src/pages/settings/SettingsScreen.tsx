@@ -6,6 +6,8 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 
+import { ProStatusCard } from '@/pages/paywall/ProStatusCard'
+import { RestorePurchasesRow } from '@/pages/paywall/RestorePurchasesRow'
 import type { RootNavigation } from '@/route-types'
 import { Card } from '@/ui/Card'
 import { ActionRow } from '@/ui/ListRow'
@@ -25,6 +27,7 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <LargeTitleHeader title={t('common.tabs.Settings')} />
       <ScrollView contentContainerClassName='gap-3 px-4 pb-6'>
+        <ProStatusCard />
         <Card className='px-4 py-1.5'>
           <LockRow />
           <RemindersRow />
@@ -42,6 +45,7 @@ export function SettingsScreen(): ReactNode {
             title={t('settings.terms')}
             onPress={() => navigation.navigate('Terms')}
           />
+          <RestorePurchasesRow />
         </Card>
         <Notice message={t('settings.independence')} />
         <Text variant='caption' color='muted' className='text-center'>
