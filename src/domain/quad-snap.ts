@@ -2,8 +2,8 @@ import { clampPoint } from './bounds'
 import { getDistance, mapQuad, type Quad } from './geometry'
 import { CORNER_INDICES, getSide } from './quad'
 import { replaceSide } from './quad-drag'
-import { isChangeAllowed, type QuadLimits } from './quad-limits'
 import type { QuadHandle } from './quad-handles'
+import { isChangeAllowed, type QuadLimits } from './quad-limits'
 
 const MIN_SNAP_DISTANCE_PX = 0.5
 /** Two sides that meet at a flat angle can intersect far from where either was released. */

@@ -15,8 +15,8 @@ import {
 } from '@/domain/photo-transform'
 import type { CornerIndex } from '@/domain/quad'
 import { moveHandle } from '@/domain/quad-drag'
-import type { QuadLimits } from '@/domain/quad-limits'
 import { findHandleAt, type QuadHandle } from '@/domain/quad-handles'
+import type { QuadLimits } from '@/domain/quad-limits'
 
 import type { HandleMove } from './editor-state'
 import { useQuadTransition } from './use-quad-transition'
