@@ -20,7 +20,7 @@ function estimateExpiry(purchaseTimeMs: number, now: Date): Date {
 }
 
 function getExpiry({ purchaseTimeMs, expirationTimeMs }: NativePurchase, now: Date): Date {
-  if (expirationTimeMs === undefined) return estimateExpiry(purchaseTimeMs, now)
+  if (expirationTimeMs === null) return estimateExpiry(purchaseTimeMs, now)
   // The App Store still lists an expired subscription during its billing grace period.
   return new Date(Math.max(expirationTimeMs, now.getTime()))
 }

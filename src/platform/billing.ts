@@ -30,12 +30,12 @@ async function getProducts(): Promise<Product[]> {
   return products
 }
 
-/** Also finishes each paid purchase: Google Play refunds one that is unacknowledged after 3 days. */
+/** Also acknowledges each paid purchase, which Google Play would otherwise refund after 3 days. */
 async function loadPurchases(): Promise<NativePurchase[]> {
   const purchases = await nativeStoreBilling.getPurchases()
-  for (const { id, isPending, isFinished } of purchases) {
+  for (const { id, isPending, isAcknowledged } of purchases) {
     // A failure must not withhold a paid purchase, and the next call retries it.
-    if (!isPending && !isFinished) nativeStoreBilling.finishPurchase(id).catch(() => {})
+    if (!isPending && !isAcknowledged) nativeStoreBilling.acknowledgePurchase(id).catch(() => {})
   }
   return purchases
 }
@@ -46,7 +46,7 @@ async function purchaseProduct(productId: ProductId, clock: Clock): Promise<Purc
   const status = await nativeStoreBilling.requestPurchase(
     productId,
     PRODUCT_TYPES[productId],
-    offer.token ?? null,
+    offer.token,
   )
   if (status !== 'success' && status !== 'alreadyOwned') return { status }
 

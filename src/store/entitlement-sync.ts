@@ -4,7 +4,7 @@ import { combineSubscriptions, type Unsubscribe } from '@/services/unsubscribe'
 
 import type { Stores } from './create-stores'
 
-/** Reads the entitlement from the store. When it rejects, the cached entitlement still applies. */
+/** The only function that revokes Pro. When it rejects, the cached entitlement still applies. */
 export async function refreshEntitlement(
   { billing, network }: Services,
   { entitlementStore }: Stores,
@@ -34,9 +34,14 @@ export function startEntitlementSync(services: Services, stores: Stores): Unsubs
     )
   }
 
+  function handleEntitlementChange(entitlement: Entitlement): void {
+    if (entitlement.isPro) stores.entitlementStore.getState().applyEntitlement(entitlement)
+    else startRefresh()
+  }
+
   startRefresh()
   return combineSubscriptions(
-    services.billing.onEntitlementChange(stores.entitlementStore.getState().applyEntitlement),
+    services.billing.onEntitlementChange(handleEntitlementChange),
     subscribeToForeground(services.appState, startRefresh),
   )
 }
