@@ -1,3 +1,4 @@
+import type { Entitlement } from '@/domain/entitlement'
 import { subscribeToForeground } from '@/services/app-state'
 import type { Services } from '@/services/services'
 import { combineSubscriptions, type Unsubscribe } from '@/services/unsubscribe'
