@@ -1,9 +1,9 @@
 import { PRO_FEATURES } from '@/domain/pro-features'
 
-export const SCENE_NAMES = [...PRO_FEATURES, 'brand'] as const
+const SCENE_NAMES = [...PRO_FEATURES, 'brand'] as const
 export type SceneName = (typeof SCENE_NAMES)[number]
 
-export const SCENE_DURATION_SECONDS = 3
+const SCENE_DURATION_SECONDS = 3
 export const AD_DURATION_SECONDS = SCENE_NAMES.length * SCENE_DURATION_SECONDS
 
 /** The last scene stays on screen after the ad has ended. */
