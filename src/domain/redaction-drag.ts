@@ -2,15 +2,11 @@
 // view coordinates with the zoom applied, so touch targets have the same size at every zoom level.
 import { clampNumber, getDistance, type Point, type Rect } from './geometry'
 import { createRedaction, getRedactionRect, moveRedaction, type Redaction } from './redaction'
+import { replaceRedaction, type SideRedactions } from './side-redactions'
 
 const TOUCH_RADIUS = 22
 /** Inside a small box the handles yield, so that its middle can still be dragged. */
 const INNER_HANDLE_TO_DIAGONAL_RATIO = 0.25
-
-export interface SideRedactions {
-  redactions: readonly Redaction[]
-  selectedIndex: number | null
-}
 
 export type RedactionDrag = { start: Point; initial: SideRedactions } & (
   | { kind: 'draw' }
@@ -116,24 +112,20 @@ export function applyDrag(drag: RedactionDrag, point: Point, sideRect: Rect): Si
   const start = getSidePoint(drag.start, sideRect)
   const end = getSidePoint(point, sideRect)
   const offset = { x: end.x - start.x, y: end.y - start.y }
-  const redactions = drag.initial.redactions.slice()
+  const { redactions } = drag.initial
 
   switch (drag.kind) {
     case 'draw':
-      if (!isOutsideSide(start, end)) redactions.push(createRedaction(start, end))
+      if (isOutsideSide(start, end)) return { redactions, selectedIndex: null }
       // A new box stays unselected: its handles would catch the drag for the next line of text.
-      return { redactions, selectedIndex: null }
+      return { redactions: [...redactions, createRedaction(start, end)], selectedIndex: null }
     case 'move':
-      redactions[drag.index] = moveRedaction(drag.redaction, offset)
-      return { redactions, selectedIndex: drag.index }
+      return replaceRedaction(redactions, drag.index, moveRedaction(drag.redaction, offset))
     case 'resize': {
-      const corner = getSidePoint(drag.movingCorner, sideRect)
-      const movedCorner = { x: corner.x + offset.x, y: corner.y + offset.y }
-      redactions[drag.index] = createRedaction(
-        getSidePoint(drag.fixedCorner, sideRect),
-        movedCorner,
-      )
-      return { redactions, selectedIndex: drag.index }
+      const { x, y } = getSidePoint(drag.movingCorner, sideRect)
+      const fixedCorner = getSidePoint(drag.fixedCorner, sideRect)
+      const resized = createRedaction(fixedCorner, { x: x + offset.x, y: y + offset.y })
+      return replaceRedaction(redactions, drag.index, resized)
     }
   }
 }

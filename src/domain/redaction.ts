@@ -29,12 +29,12 @@ export function createRedaction(start: Point, end: Point): Redaction {
   return { x: Math.min(x, 1 - width), y: Math.min(y, 1 - height), width, height }
 }
 
-/** Adds `sizeChange` to the size of `redaction`, keeping its top-left corner. */
-export function resizeRedaction(redaction: Redaction, sizeChange: Size): Redaction {
+/** Moves the bottom-right corner of `redaction` by `offset`, keeping its top-left corner. */
+export function resizeRedaction(redaction: Redaction, offset: Point): Redaction {
   const { x, y, width, height } = redaction
   return createRedaction(redaction, {
-    x: x + Math.max(width + sizeChange.width, 0),
-    y: y + Math.max(height + sizeChange.height, 0),
+    x: x + Math.max(width + offset.x, 0),
+    y: y + Math.max(height + offset.y, 0),
   })
 }
 

@@ -1,5 +1,5 @@
 import type { SideLayout } from './document-format'
-import type { Rect, Size } from './geometry'
+import { fitRect, type Rect, type Size } from './geometry'
 import { getStampedSizePx } from './stamp'
 
 const MIN_GAP_PX = 40
@@ -7,7 +7,7 @@ const JPEG_BLOCK_SIZE_PX = 16
 
 type Direction = 'row' | 'column'
 
-export interface SideArrangement<Side> {
+interface SideArrangement<Side> {
   size: Size
   placements: { side: Side; rect: Rect }[]
 }
@@ -56,4 +56,12 @@ export function scaleArrangement<Side>(
       rect: { x: x * scale, y: y * scale, width: width * scale, height: height * scale },
     })),
   }
+}
+
+export function fitArrangement<Side>(
+  arrangement: SideArrangement<Side>,
+  maxSize: Size,
+): SideArrangement<Side> {
+  const { size } = arrangement
+  return scaleArrangement(arrangement, fitRect(size, maxSize).width / size.width)
 }

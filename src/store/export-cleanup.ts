@@ -1,12 +1,11 @@
 import { millisecondsInMinute } from 'date-fns/constants'
 
 import { subscribeToForeground } from '@/services/app-state'
-import type { ExportFiles } from '@/services/export-files'
 import type { Services } from '@/services/services'
 import { combineSubscriptions, type Unsubscribe } from '@/services/unsubscribe'
 
 import type { Stores } from './create-stores'
-import type { createExportStore, ExportRecord } from './export-store'
+import type { ExportRecord } from './export-store'
 
 const EXPORT_RETENTION_MS = 10 * millisecondsInMinute
 
@@ -20,16 +19,8 @@ function getRemainingMs({ sharedAtMs }: ExportRecord, now: Date): number {
  * `EXPORT_RETENTION_MS` more, or until its document is deleted.
  */
 export function startExportCleanup(
-  {
-    appState,
-    clock,
-    exportFiles,
-  }: Pick<Services, 'appState' | 'clock'> & { exportFiles: ExportFiles },
-  {
-    diagnosticsStore,
-    documentStore,
-    exportStore,
-  }: Stores & { exportStore: ReturnType<typeof createExportStore> },
+  { appState, clock, exportFiles }: Services,
+  { diagnosticsStore, documentStore, exportStore }: Stores,
 ): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined
 

@@ -2,9 +2,8 @@ import { randomUUID } from 'expo-crypto'
 import * as z from 'zod/mini'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import type { ExportFiles } from '@/services/export-files'
 import type { Services } from '@/services/services'
-import type { ExportMimeType, Sharing } from '@/services/sharing'
+import type { ExportMimeType } from '@/services/sharing'
 
 import { readStoredValue, writeStoredValue } from './stored-value'
 
@@ -40,10 +39,7 @@ export function createExportStore({
   exportFiles,
   keyValueStorage,
   sharing,
-}: Pick<Services, 'clock' | 'keyValueStorage'> & {
-  exportFiles: ExportFiles
-  sharing: Sharing
-}): StoreApi<ExportState> {
+}: Pick<Services, 'clock' | 'exportFiles' | 'keyValueStorage' | 'sharing'>): StoreApi<ExportState> {
   return createStore<ExportState>((set, get) => {
     function saveRecord(id: string, documentId: string): void {
       const otherRecords = get().records.filter(record => record.id !== id)

@@ -1,16 +1,10 @@
-import type { FakeExportFiles } from '@dev/fakes/fake-export-files'
-import type { FakeRegion } from '@dev/fakes/fake-region'
-import type { FakeSharing } from '@dev/fakes/fake-sharing'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 
+import type { ServicesProps } from '../services-props'
 import { CheckboxControl, ControlSection, SelectControl } from './controls'
 
-export function SharingControls({
-  services,
-}: {
-  services: { exportFiles: FakeExportFiles; region: FakeRegion; sharing: FakeSharing }
-}): ReactNode {
+export function SharingControls({ services }: ServicesProps): ReactNode {
   const { exportFiles, region, sharing } = services
   const fileCount = useStore(exportFiles.state, state => state.files.length)
   return (

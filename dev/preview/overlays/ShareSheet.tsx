@@ -1,13 +1,13 @@
-import type { FakeSharing } from '@dev/fakes/fake-sharing'
 import { type ReactNode, useEffect, useMemo } from 'react'
 import { useStore } from 'zustand'
 
+import type { ServicesProps } from '../services-props'
 import { SystemSheet } from './SystemSheet'
 
 const BYTES_PER_KILOBYTE = 1000
 
 /** Shows the exported file itself, and lets it be downloaded. */
-export function ShareSheet({ services }: { services: { sharing: FakeSharing } }): ReactNode {
+export function ShareSheet({ services }: ServicesProps): ReactNode {
   const sheet = useStore(services.sharing.state, state => state.sheet)
   const fileUrl = useMemo(
     () =>

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { arrangeSides, fitArrangement } from '@/domain/side-arrangement'
+import type { StampedSide } from '@/imaging/stamped-side'
+import { useLayoutSize } from '@/ui/use-layout-size'
+
+import { getRectStyle } from '../get-rect-style'
+import { StampedImage } from './StampedImage'
+
+/** Takes the height that the format options leave. It is empty while `sides` is null. */
+export function StampedThumbnails({ sides }: { sides: readonly StampedSide[] | null }): ReactNode {
+  const [maxSize, handleLayout] = useLayoutSize()
+  const arrangement = sides && maxSize && fitArrangement(arrangeSides(sides, 'row'), maxSize)
+  return (
+    <View className='max-h-[148px] min-h-[88px] flex-1 rounded-card bg-fill px-4 py-3.5'>
+      <View className='flex-1 items-center justify-center' onLayout={handleLayout}>
+        {arrangement && (
+          <View className='absolute' style={arrangement.size}>
+            {arrangement.placements.map(({ side, rect }) => (
+              <View key={side.name} style={getRectStyle(rect)}>
+                <StampedImage side={side} />
+              </View>
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  )
+}

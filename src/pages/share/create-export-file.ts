@@ -1,0 +1,22 @@
+import type { PaperSize } from '@/domain/paper-size'
+import { type ExportRequest, getExportFileName } from '@/domain/share-job'
+import { createStackedJpeg, type StampedSide } from '@/imaging/stamped-side'
+import { i18n } from '@/localization/i18n'
+import type { ExportFile } from '@/store/export-store'
+
+export async function createExportFile(
+  stampedSides: readonly StampedSide[],
+  request: ExportRequest,
+  paperSize: PaperSize,
+): Promise<ExportFile> {
+  const { format, sideName } = request
+  const sides = sideName ? stampedSides.filter(side => side.name === sideName) : stampedSides
+  const fileName = getExportFileName(request)
+  if (format === 'image') {
+    return { fileName, mimeType: 'image/jpeg', bytes: createStackedJpeg(sides) }
+  }
+
+  const { createPdf } = await import('@/imaging/pdf')
+  const bytes = await createPdf(sides, { paperSize, printNote: i18n.t('share.printNote') })
+  return { fileName, mimeType: 'application/pdf', bytes }
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { SideName } from '@/domain/document-format'
+import { Notice } from '@/ui/Notice'
+import { SegmentedControl } from '@/ui/SegmentedControl'
+
+import { ContinueButton } from '../components/ContinueButton'
+import { StepLayout } from '../components/StepLayout'
+import { useShareJob } from '../share-job-context'
+import type { LoadedSide } from '../use-source-sides'
+import { RedactionEditor } from './RedactionEditor'
+
+interface RedactionStepProps {
+  side: LoadedSide
+  /** Every side that can be shared. */
+  sideNames: readonly SideName[]
+  onSideChange(sideName: SideName): void
+  onContinue(): void
+}
+
+export function RedactionStep({
+  side,
+  sideNames,
+  onSideChange,
+  onContinue,
+}: RedactionStepProps): ReactNode {
+  const { t } = useTranslation()
+  const sideStates = useShareJob(job => job.sides)
+  const hasTwoSides = sideNames.length === 2
+  const hasRedactions = sideStates[side.name].redactions.length > 0
+
+  function getSideLabel(sideName: SideName): string {
+    const label = t(`common.sides.${sideName}`)
+    const count = sideStates[sideName].redactions.length
+    return count > 0 ? t('share.redaction.sideWithCount', { side: label, count }) : label
+  }
+
+  return (
+    <StepLayout
+      title={t('share.redaction.title')}
+      subtitle={hasRedactions ? t('share.redaction.adjustHint') : t('share.redaction.drawHint')}
+      footer={<ContinueButton key={side.name} onPress={onContinue} />}
+    >
+      {hasTwoSides && (
+        <SegmentedControl
+          label={t('share.redaction.sideLabel')}
+          options={sideNames.map(value => ({ value, label: getSideLabel(value) }))}
+          value={side.name}
+          onChange={onSideChange}
+        />
+      )}
+      <RedactionEditor
+        key={side.name}
+        side={side}
+        canExclude={hasTwoSides && side.name === 'back'}
+      />
+      <Notice message={t('share.redaction.codeHint')} />
+    </StepLayout>
+  )
+}
