@@ -1,13 +1,14 @@
 import { ImageFormat, type SkImage } from '@shopify/react-native-skia'
 
+import { concatenateBytes } from '@/domain/bytes'
 import { SIDE_DENSITY_DPI } from '@/domain/document-format'
+import { listJpegSegments } from '@/domain/jpeg-segments'
 
 const JPEG_QUALITY = 92
 
 const START_OF_IMAGE = [0xff, 0xd8]
 const FIRST_APP_MARKER = 0xffe0
 const LAST_APP_MARKER = 0xffef
-const MARKER_BYTE_LENGTH = 2
 
 const DENSITY_BYTES = [SIDE_DENSITY_DPI >> 8, SIDE_DENSITY_DPI & 0xff]
 const JFIF_SEGMENT = [
@@ -19,12 +20,10 @@ const JFIF_SEGMENT = [
 
 /** Returns the offset after the leading APPn segments, which hold JFIF, EXIF and ICC data. */
 function findMetadataEnd(jpegBytes: Uint8Array): number {
-  const view = new DataView(jpegBytes.buffer, jpegBytes.byteOffset, jpegBytes.byteLength)
-  let offset = START_OF_IMAGE.length
-  while (view.getUint16(offset) >= FIRST_APP_MARKER && view.getUint16(offset) <= LAST_APP_MARKER) {
-    offset += MARKER_BYTE_LENGTH + view.getUint16(offset + MARKER_BYTE_LENGTH)
-  }
-  return offset
+  const metadataSegments = listJpegSegments(jpegBytes).filter(
+    ({ marker }) => marker >= FIRST_APP_MARKER && marker <= LAST_APP_MARKER,
+  )
+  return metadataSegments.at(-1)?.endOffset ?? START_OF_IMAGE.length
 }
 
 /** Encodes `image` as a JPEG whose only metadata is a density of 300 dpi. */
@@ -33,12 +32,8 @@ export function encodeJpeg(image: SkImage): Uint8Array {
   if (!encodedBytes)
     throw new Error(`cannot encode a JPEG of ${image.width()}x${image.height()} px`)
 
-  const header = [...START_OF_IMAGE, ...JFIF_SEGMENT]
   const body = encodedBytes.subarray(findMetadataEnd(encodedBytes))
-  const jpegBytes = new Uint8Array(header.length + body.length)
-  jpegBytes.set(header)
-  jpegBytes.set(body, header.length)
-  return jpegBytes
+  return concatenateBytes([...START_OF_IMAGE, ...JFIF_SEGMENT], body)
 }
 
 export function encodeJpegDataUri(image: SkImage): string {

@@ -11,7 +11,7 @@ import {
 import type { Size } from '@/domain/geometry'
 import type { RgbaImage } from '@/services/card-scanner'
 
-const BYTES_PER_PIXEL = 4
+export const BYTES_PER_PIXEL = 4
 
 export class ImageDecodeError extends Error {
   override name = 'ImageDecodeError'

@@ -1,5 +1,12 @@
-import { FilterMode, MipmapMode, type SkImage } from '@shopify/react-native-skia'
+import {
+  FilterMode,
+  MipmapMode,
+  Skia,
+  type SkImage,
+  type SkPaint,
+} from '@shopify/react-native-skia'
 
+import { extractGamut, type GamutMatrix } from '@/domain/color-profile'
 import type { Size } from '@/domain/geometry'
 import type { RgbaImage } from '@/services/card-scanner'
 
@@ -21,17 +28,36 @@ function getWorkingSize({ width, height }: Size): Size {
   }
 }
 
+function createGamutPaint(matrix: GamutMatrix): SkPaint {
+  const { ColorFilter } = Skia
+  const colorMatrix = [...matrix.flatMap(row => [...row, 0, 0]), ...[0, 0, 0, 1, 0]]
+  const toLinearSrgb = ColorFilter.MakeCompose(
+    ColorFilter.MakeMatrix(colorMatrix),
+    ColorFilter.MakeSRGBToLinearGamma(),
+  )
+  const paint = Skia.Paint()
+  paint.setColorFilter(ColorFilter.MakeCompose(ColorFilter.MakeLinearToSRGBGamma(), toLinearSrgb))
+  return paint
+}
+
 /** Reduces `source` to the size limit and flattens it on white. The caller disposes `skImage`. */
-export function createWorkingImage(source: SkImage): WorkingImage {
+export function createWorkingImage(source: SkImage, paint: SkPaint | null = null): WorkingImage {
   const size = getWorkingSize(getImageSize(source))
   const skImage = renderImage(size, canvas => {
     canvas.scale(size.width / source.width(), size.height / source.height())
-    canvas.drawImageOptions(source, 0, 0, FilterMode.Linear, MipmapMode.Nearest)
+    canvas.drawImageOptions(source, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint)
   })
   return { skImage, rgba: readRgbaImage(skImage) }
 }
 
 /** Throws `ImageDecodeError` unless `bytes` is a JPEG or PNG. The caller disposes `skImage`. */
 export function decodeWorkingImage(bytes: Uint8Array): WorkingImage {
-  return runAndDispose(decodeImage(bytes), createWorkingImage)
+  // On a phone, Skia's surfaces have no colour space, so drawing does not convert to sRGB.
+  const gamut = extractGamut(bytes)
+  const paint = gamut ? createGamutPaint(gamut.matrix) : Skia.Paint()
+  return runAndDispose(paint, () =>
+    runAndDispose(decodeImage(gamut?.untaggedBytes ?? bytes), source =>
+      createWorkingImage(source, paint),
+    ),
+  )
 }

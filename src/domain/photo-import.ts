@@ -1,0 +1,36 @@
+import type { Size } from './geometry'
+
+export const MAX_PHOTO_MEGAPIXELS = 250
+export const MAX_PHOTO_MEGABYTES = 100
+
+const MILLION = 1_000_000
+
+/** `unavailable`: the system could not provide the file, as with a cloud photo when offline. */
+export type ImportFailure =
+  'tooManyPixels' | 'fileTooLarge' | 'truncated' | 'unreadable' | 'unavailable'
+
+export class PhotoImportError extends Error {
+  override name = 'PhotoImportError'
+
+  constructor(
+    readonly failure: ImportFailure,
+    message: string,
+  ) {
+    super(message)
+  }
+}
+
+export function assertPhotoWithinLimits({
+  width,
+  height,
+  byteLength,
+}: Size & { byteLength: number }): void {
+  if (width * height > MAX_PHOTO_MEGAPIXELS * MILLION) {
+    const message = `size ${width}x${height} exceeds ${MAX_PHOTO_MEGAPIXELS} megapixels`
+    throw new PhotoImportError('tooManyPixels', message)
+  }
+  if (byteLength > MAX_PHOTO_MEGABYTES * MILLION) {
+    const message = `byteLength ${byteLength} exceeds ${MAX_PHOTO_MEGABYTES} MB`
+    throw new PhotoImportError('fileTooLarge', message)
+  }
+}
