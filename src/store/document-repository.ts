@@ -19,8 +19,10 @@ function listKeySuffixes({ keyValueStorage }: Storage, prefix: string): string[]
   return keys.map(key => key.slice(prefix.length))
 }
 
+/** A record whose id differs from its key is unreadable: a write would go to another key. */
 function readDocument({ keyValueStorage }: Storage, id: string): WalletDocument | null {
-  return readStoredValue(keyValueStorage, DOCUMENT_KEY_PREFIX + id, walletDocumentSchema)
+  const record = readStoredValue(keyValueStorage, DOCUMENT_KEY_PREFIX + id, walletDocumentSchema)
+  return record?.id === id ? record : null
 }
 
 function listFileNames(document: WalletDocument | null): string[] {
