@@ -8,8 +8,6 @@ const ISO_NAMES: Record<string, string | string[]> = isoCountries.countries
 /** For the countries whose first ISO name is formal, such as "Syrian Arab Republic". */
 const EVERYDAY_NAMES: Record<string, string> = everydayNames
 
-const LETTER_TO_REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0)
-
 interface CountryEntry {
   code: string
   /** The normalized display name. */
@@ -25,12 +23,6 @@ function listCountryNames(code: string): string[] {
 
 export function getCountryName(code: string): string {
   return listCountryNames(code)[0] ?? code
-}
-
-export function getCountryFlag(code: string): string {
-  return String.fromCodePoint(
-    ...[...code].map(letter => letter.charCodeAt(0) + LETTER_TO_REGIONAL_INDICATOR_OFFSET),
-  )
 }
 
 /** Returns all countries, in alphabetical order. */

@@ -42,7 +42,7 @@ export function PickerField({
         )}
       >
         {leadingIcon && <Icon icon={leadingIcon} color='primary' />}
-        <Text color={value === null ? 'muted' : 'foreground'} className='flex-1'>
+        <Text color={value === null ? 'muted' : 'foreground'} numberOfLines={1} className='flex-1'>
           {text}
         </Text>
         {!action && <Icon icon={trailingIcon} color='muted' size={18} />}

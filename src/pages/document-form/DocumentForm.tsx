@@ -11,7 +11,7 @@ import { ScreenHeader } from '@/ui/ScreenHeader'
 import { CountryField } from './components/CountryField'
 import { DetailTextField } from './components/DetailTextField'
 import { ExpiryDateField } from './components/ExpiryDateField'
-import { type SidePreview, SidePreviews } from './components/SidePreviews'
+import { type FormSide, SidePreviews } from './components/SidePreviews'
 import { TypeField } from './components/TypeField'
 import type { DocumentFormApi } from './use-document-form'
 import { useFormSubmission } from './use-form-submission'
@@ -22,7 +22,7 @@ const MIN_COLUMN_WIDTH = 156
 interface DocumentFormProps {
   form: DocumentFormApi
   title: string
-  sides: readonly SidePreview[]
+  sides: readonly FormSide[]
   /** When it rejects, the form shows an error and keeps its values. */
   onSubmit(details: DocumentDetails): Promise<void>
   onBack(): void
@@ -69,7 +69,7 @@ export function DocumentForm({
           spellCheck={false}
         />
         <View className='flex-row flex-wrap gap-3'>
-          <View className='shrink grow' style={columnStyle}>
+          <View className='shrink grow-[9]' style={columnStyle}>
             <CountryField form={form} />
           </View>
           <View className='shrink grow' style={columnStyle}>

@@ -21,6 +21,7 @@ import { ActionsSheet } from './components/ActionsSheet'
 import { BackupNotice } from './components/BackupNotice'
 import { DeleteSheet } from './components/DeleteSheet'
 import { DetailsCard } from './components/DetailsCard'
+import type { DocumentSheetProps } from './components/document-sheet-props'
 import { ExpiryBanner } from './components/ExpiryBanner'
 import { RemoveBackSheet } from './components/RemoveBackSheet'
 import { ScanSideSheet } from './components/ScanSideSheet'
@@ -46,6 +47,15 @@ function DocumentView({ document }: { document: WalletDocument }): ReactNode {
     setOpenSheetName('scanSide')
   }
 
+  function getSheetProps(name: SheetName): DocumentSheetProps {
+    return {
+      document,
+      isOpen: name === openSheetName,
+      // A closing sheet must not close the one that replaces it.
+      onClose: () => setOpenSheetName(currentName => (currentName === name ? null : currentName)),
+    }
+  }
+
   const actionsButton = (
     <IconButton
       icon={DotsThreeIcon}
@@ -53,7 +63,6 @@ function DocumentView({ document }: { document: WalletDocument }): ReactNode {
       onPress={() => setOpenSheetName('actions')}
     />
   )
-  const sheetProps = { document, onClose: () => setOpenSheetName(null) }
   return (
     <Screen>
       <ScreenHeader title={document.title} onBack={navigation.goBack} action={actionsButton} />
@@ -79,16 +88,15 @@ function DocumentView({ document }: { document: WalletDocument }): ReactNode {
         />
       </ScreenFooter>
       <ActionsSheet
-        {...sheetProps}
-        isOpen={openSheetName === 'actions'}
+        {...getSheetProps('actions')}
         onEdit={editDetails}
         onScan={openScanSheet}
         onRemoveBack={() => setOpenSheetName('removeBack')}
         onDelete={() => setOpenSheetName('delete')}
       />
-      <ScanSideSheet {...sheetProps} isOpen={openSheetName === 'scanSide'} side={sideToScan} />
-      <RemoveBackSheet {...sheetProps} isOpen={openSheetName === 'removeBack'} />
-      <DeleteSheet {...sheetProps} isOpen={openSheetName === 'delete'} />
+      <ScanSideSheet {...getSheetProps('scanSide')} side={sideToScan} />
+      <RemoveBackSheet {...getSheetProps('removeBack')} />
+      <DeleteSheet {...getSheetProps('delete')} />
     </Screen>
   )
 }

@@ -4,7 +4,9 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { canAddDocument } from '@/domain/document-limit'
+import { AdBanner } from '@/pages/ads/AdBanner'
 import { CaptureSourceSheet } from '@/pages/components/CaptureSourceSheet'
+import { ProEndedNotice } from '@/pages/paywall/ProEndedNotice'
 import { useRequirePro } from '@/pages/paywall/use-require-pro'
 import type { CaptureSource, RootNavigation } from '@/route-types'
 import { useDocumentStore, useIsPro } from '@/store/stores-context'
@@ -45,6 +47,7 @@ export function WalletScreen(): ReactNode {
   const notices = (
     <>
       <UnreadableNotice />
+      <ProEndedNotice />
     </>
   )
   return (
@@ -55,6 +58,7 @@ export function WalletScreen(): ReactNode {
       ) : (
         <>
           <DocumentList notices={notices} />
+          <AdBanner />
         </>
       )}
       <CaptureSourceSheet

@@ -1,17 +1,11 @@
 import { FlashList } from '@shopify/flash-list'
-import { GlobeXIcon } from 'phosphor-react-native/src/icons/GlobeX'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Pressable, View } from 'react-native'
 
-import {
-  createCountryIndex,
-  getCountryFlag,
-  getCountryName,
-  searchCountries,
-} from '@/localization/countries'
+import { createCountryIndex, getCountryName, searchCountries } from '@/localization/countries'
 import { useServices } from '@/services/services-context'
-import { Icon } from '@/ui/Icon'
+import { Badge } from '@/ui/Badge'
 import { RadioMark } from '@/ui/RadioMark'
 import { SearchField } from '@/ui/SearchField'
 import { Text } from '@/ui/Text'
@@ -30,23 +24,22 @@ function CountryRow({
 }: CountryListProps & { code: string | null }): ReactNode {
   const { t } = useTranslation()
   const name = code === null ? t('documentForm.country.none') : getCountryName(code)
+  const isSelected = code === selectedCode
   return (
     <Pressable
       role='radio'
       aria-label={name}
-      aria-checked={code === selectedCode}
+      aria-checked={isSelected}
       onPress={() => onSelect(code)}
       className='min-h-12 flex-row items-center gap-3 py-2 active:opacity-60'
     >
-      <View className='min-w-8 items-center'>
-        {code === null ? (
-          <Icon icon={GlobeXIcon} color='muted' size={24} />
-        ) : (
-          <Text variant='title'>{getCountryFlag(code)}</Text>
-        )}
-      </View>
+      <Badge
+        label={code ?? '–'}
+        tone={isSelected ? 'primary' : 'neutral'}
+        className='min-w-11 items-center'
+      />
       <Text className='flex-1'>{name}</Text>
-      {code === selectedCode && <RadioMark isSelected />}
+      {isSelected && <RadioMark isSelected />}
     </Pressable>
   )
 }
