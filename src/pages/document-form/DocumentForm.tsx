@@ -11,7 +11,7 @@ import { ScreenHeader } from '@/ui/ScreenHeader'
 import { CountryField } from './components/CountryField'
 import { DetailTextField } from './components/DetailTextField'
 import { ExpiryDateField } from './components/ExpiryDateField'
-import { type FormSide, SidePreviews } from './components/SidePreviews'
+import { type SidePreview, SidePreviews } from './components/SidePreviews'
 import { TypeField } from './components/TypeField'
 import type { DocumentFormApi } from './use-document-form'
 import { useFormSubmission } from './use-form-submission'
@@ -22,7 +22,7 @@ const MIN_COLUMN_WIDTH = 156
 interface DocumentFormProps {
   form: DocumentFormApi
   title: string
-  sides: readonly FormSide[]
+  sides: readonly SidePreview[]
   /** When it rejects, the form shows an error and keeps its values. */
   onSubmit(details: DocumentDetails): Promise<void>
   onBack(): void

@@ -10,13 +10,13 @@ import { SideImage } from '@/ui/SideImage'
 const GAP = 12
 const MAX_HEIGHT = 136
 
-export interface FormSide {
+export interface SidePreview {
   name: SideName
   uri: string | null
   layout: SideLayout
 }
 
-export function SidePreviews({ sides }: { sides: readonly FormSide[] }): ReactNode {
+export function SidePreviews({ sides }: { sides: readonly SidePreview[] }): ReactNode {
   const { t } = useTranslation()
   const rowWidth = useSafeAreaFrame().width - 2 * SCREEN_PADDING
   const maxWidth = (rowWidth - GAP * (sides.length - 1)) / sides.length
