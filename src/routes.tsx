@@ -29,6 +29,12 @@ import type { RootStackParamList, TabParamList } from './route-types'
 const Stack = createNativeStackNavigator<RootStackParamList>()
 const Tab = createBottomTabNavigator<TabParamList>()
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // On iOS 26 the back swipe otherwise starts anywhere, and competes with drags in the editors.
+  fullScreenGestureEnabled: false,
+}
+
 // No screen is a native modal: iOS would show it above the sheets, the toasts and the lock.
 const FLOW_OPTIONS: NativeStackNavigationOptions = { animation: 'fade_from_bottom' }
 
@@ -51,7 +57,7 @@ export function Routes(): ReactNode {
       ref={navigationRef}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name='Tabs' component={Tabs} />
         <Stack.Screen name='Capture' component={CaptureScreen} options={FLOW_OPTIONS} />
         <Stack.Screen name='Document' component={DocumentScreen} />

@@ -8,5 +8,7 @@ configure({ asyncUtilTimeout: 20_000 })
 
 /** Starts the real app. Unmounting it and calling this again simulates a restart. */
 export function renderApp(services: FakeServices) {
+  // The app runs on real timers, so updates outside act() are expected.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false
   return render(<App services={services} />)
 }

@@ -6,7 +6,7 @@ import { createDiagnosticsStore, type DiagnosticsState } from './diagnostics-sto
 import { createDocumentStore, type DocumentState } from './document-store'
 import { createEntitlementStore, type EntitlementState } from './entitlement-store'
 import { createExportStore, type ExportState } from './export-store'
-import { createLockStore, type LockState } from './lock-store'
+import { createLockStore, isLockActive, type LockState } from './lock-store'
 import { createSettingsStore, type SettingsState } from './settings-store'
 
 export interface Stores {
@@ -23,7 +23,8 @@ export function createStores(services: Services): Stores {
   const entitlementStore = createEntitlementStore(services)
   const settingsStore = createSettingsStore(services)
   const isPro = (): boolean => entitlementStore.getState().isPro
-  const isLockEnabled = (): boolean => isPro() && settingsStore.getState().settings.lockEnabled
+  const isLockEnabled = (): boolean =>
+    isLockActive(settingsStore.getState().settings, entitlementStore.getState())
   return {
     diagnosticsStore: createDiagnosticsStore(services),
     documentStore: createDocumentStore(services, isPro),

@@ -7,7 +7,7 @@ import type { Stores } from './create-stores'
 import type { DiagnosticsState } from './diagnostics-store'
 import type { DocumentState } from './document-store'
 import type { EntitlementState } from './entitlement-store'
-import type { LockState } from './lock-store'
+import { isLockActive, type LockState } from './lock-store'
 import type { SettingsState } from './settings-store'
 
 export const StoresContext = createContext<Stores | null>(null)
@@ -48,6 +48,6 @@ export function useRecordError(): DiagnosticsState['recordError'] {
 }
 
 export function useIsLockEnabled(): boolean {
-  const isPro = useIsPro()
-  return useSettingsStore(state => state.settings.lockEnabled) && isPro
+  const settings = useSettingsStore(state => state.settings)
+  return useEntitlementStore(state => isLockActive(settings, state))
 }

@@ -60,7 +60,7 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={getClassName({ variant, size, isDisabled, className })}
     >
       {isLoading && <Spinner color={color} />}

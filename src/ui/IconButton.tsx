@@ -41,7 +41,7 @@ export function IconButton({
       role='button'
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={getClassName({ variant, isDisabled })}
     >
       <Icon

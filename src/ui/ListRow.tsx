@@ -63,7 +63,7 @@ export function ActionRow({
       role='button'
       aria-busy={isLoading}
       disabled={isLoading}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className='active:opacity-60'
     >
       <ListRow {...contentProps} accessory={accessory} />
@@ -81,7 +81,7 @@ export function RadioRow({ isSelected, onPress, ...contentProps }: RadioRowProps
     <Pressable
       role='radio'
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className='active:opacity-60'
     >
       <ListRow {...contentProps} accessory={<RadioMark isSelected={isSelected} />} />
@@ -106,7 +106,7 @@ export function SwitchRow({ isOn, onChange, badge, ...contentProps }: SwitchRowP
     <Pressable
       role='switch'
       aria-checked={isOn}
-      onPress={() => onChange(!isOn)}
+      onPress={() => void onChange(!isOn)}
       className='active:opacity-60'
     >
       <ListRow {...contentProps} accessory={accessory} />

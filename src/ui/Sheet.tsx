@@ -1,4 +1,5 @@
 import { Portal } from '@gorhom/portal'
+import { useNavigation } from '@react-navigation/native'
 import { type ReactNode, use, useEffect, useState } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 
@@ -29,6 +30,7 @@ function useIsMounted(isOpen: boolean): boolean {
  */
 export function Sheet(props: SheetProps): ReactNode {
   const { isOpen, onClose, title } = props
+  const navigation = useNavigation()
   const scheme = useThemeScheme()
   const registerOpenSheet = use(RegisterOpenSheetContext)
   const isMounted = useIsMounted(isOpen)
@@ -39,6 +41,11 @@ export function Sheet(props: SheetProps): ReactNode {
     Keyboard.dismiss()
     return registerOpenSheet?.()
   }, [isOpen, registerOpenSheet])
+
+  // A sheet must not stay open above another screen, such as one that a reminder opens.
+  useEffect(() => {
+    if (isOpen) return navigation.addListener('blur', () => onClose())
+  }, [isOpen, navigation, onClose])
 
   if (!isMounted) return null
   return (

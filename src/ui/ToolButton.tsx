@@ -26,7 +26,7 @@ export function ToolButton({
     <Pressable
       role='button'
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={clsx('flex-1 items-center gap-1 active:opacity-60', isDisabled && 'opacity-40')}
     >
       <IconChip icon={icon} tone='neutral' />

@@ -1,5 +1,5 @@
 import { FingerprintIcon } from 'phosphor-react-native/src/icons/Fingerprint'
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { type ReactNode, useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -26,27 +26,22 @@ export function PrivacyCover(): ReactNode {
 export function LockScreen(): ReactNode {
   const { t } = useTranslation()
   const authenticateUser = useLockStore(state => state.authenticateUser)
+  const shouldPrompt = useLockStore(state => state.shouldPrompt)
   const isAppActive = useAppStatus() === 'active'
-  const [hasFailed, setHasFailed] = useState(false)
-  const hasPromptedRef = useRef(false)
+  const hasFailed = useLockStore(state => state.hasAuthenticationFailed)
   // The back button must not navigate the screens behind the lock.
   useBackButton(true, () => {})
 
   async function unlockApp(): Promise<void> {
     const result = await authenticateUser(t('lock.prompt'))
-    setHasFailed(result === 'failed')
     if (result === 'unavailable')
       showToast('error', t('lock.noPasscode.title'), t('lock.noPasscode.message'))
   }
 
-  // The prompt itself changes the app status, so prompting on every activation would loop.
-  const promptOnce = useEffectEvent(() => {
-    if (!hasPromptedRef.current) void unlockApp()
-    hasPromptedRef.current = true
-  })
+  const startPrompt = useEffectEvent(unlockApp)
   useEffect(() => {
-    if (isAppActive) promptOnce()
-  }, [isAppActive])
+    if (shouldPrompt && isAppActive) void startPrompt()
+  }, [shouldPrompt, isAppActive])
 
   return (
     <View role='dialog' aria-label={t('lock.title')} className='absolute inset-0'>
