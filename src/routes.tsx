@@ -11,6 +11,7 @@ import {
 import type { ReactNode } from 'react'
 
 import { CaptureScreen } from '@/pages/capture/CaptureScreen'
+import { useResumeImport } from '@/pages/capture/use-resume-import'
 import { EditDocumentScreen } from '@/pages/document-form/EditDocumentScreen'
 import { DocumentScreen } from '@/pages/document-view/DocumentScreen'
 import { SideViewerScreen } from '@/pages/document-view/SideViewerScreen'
@@ -51,6 +52,7 @@ export function Routes(): ReactNode {
   const { background } = usePalette()
   const navigationRef = useNavigationContainerRef<RootStackParamList>()
   useResumeNavigation(navigationRef)
+  useResumeImport(navigationRef)
 
   return (
     <NavigationContainer

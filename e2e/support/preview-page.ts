@@ -80,7 +80,7 @@ export class PreviewPage {
   }
 
   /** Waits for animations to end. A screen that animates continuously ends at the timeout. */
-  private waitForStableDom() {
+  waitForStableDom() {
     return this.page.evaluate(
       ([stableDurationMs, timeoutMs]) =>
         new Promise(resolve => {

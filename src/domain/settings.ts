@@ -9,6 +9,7 @@ export const settingsSchema = z.object({
   remindersEnabled: z.catch(z.boolean(), false),
   appearance: z.catch(z.enum(APPEARANCES), 'system'),
   hasSeenBackupNotice: z.catch(z.boolean(), false),
+  dismissedUnreadableCount: z.catch(z.number(), 0),
 })
 
 export type Settings = z.infer<typeof settingsSchema>

@@ -11,7 +11,9 @@ import { usePalette } from '@/theme/ThemeScope'
 import { Text } from './Text'
 import { useBottomPadding } from './use-bottom-padding'
 
-const MARGIN = 12
+const MARGIN = 8
+/** Makes the panel's rounded corners cover the footer button behind it. */
+const FOOTER_OVERLAP = 4
 const FULL_HEIGHT_SNAP_POINTS = ['100%']
 const ANIMATION_CONFIG = {
   duration: ANIMATION_DURATIONS_MS.medium,
@@ -39,16 +41,24 @@ export function SheetPanel({
   const { t } = useTranslation()
   const palette = usePalette()
   const topInset = useSafeAreaInsets().top + MARGIN
-  const bottomInset = useBottomPadding()
+  const bottomInset = useBottomPadding() - FOOTER_OVERLAP
   const maxHeight = useSafeAreaFrame().height - topInset - bottomInset
   const sheetRef = useRef<BottomSheet>(null)
   const snapIndex = useSharedValue(-1)
   const backdropStyle = useAnimatedStyle(() => ({ opacity: snapIndex.get() + 1 }))
 
+  const isOpenRef = useRef(isOpen)
+
   useEffect(() => {
+    isOpenRef.current = isOpen
     if (isOpen) sheetRef.current?.snapToIndex(0)
     else sheetRef.current?.forceClose()
   }, [isOpen])
+
+  // The library also calls this after `forceClose`, with the callback of an earlier render.
+  function handleClosed(): void {
+    if (isOpenRef.current) onClose()
+  }
 
   const heading = (
     <Text role='heading' variant='title' className='pb-2'>
@@ -83,7 +93,7 @@ export function SheetPanel({
         maxDynamicContentSize={maxHeight}
         topInset={topInset}
         bottomInset={bottomInset}
-        onClose={isOpen ? onClose : undefined}
+        onClose={handleClosed}
         style={[styles.panel, { backgroundColor: palette.surface }]}
       >
         {isFullHeight ? (
