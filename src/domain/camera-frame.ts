@@ -1,0 +1,39 @@
+import { getRectCorners } from './bounds'
+import type { DocumentCrop } from './document-format'
+import { type FrameLayout, getVisibleRect } from './frame-mapping'
+import { getDistance, type Quad, type Size } from './geometry'
+import { CORNER_INDICES, getSide } from './quad'
+import { getSignedDistance } from './vector'
+
+/** At this size a card is about 270 dpi in the working image, and a passport page 190 dpi. */
+const MIN_LONG_SIDE_TO_FRAME_SHORT_SIDE_RATIO = 0.4
+
+/** All that reaches JavaScript of one camera frame. `crop` is in pixels of the unrotated buffer. */
+export interface AnalyzedFrame extends FrameLayout {
+  /** Read from a monotonic clock. */
+  timeMs: number
+  crop: DocumentCrop | null
+  brightness: number
+  sharpness: number
+}
+
+export type Framing = 'clipped' | 'tooSmall' | 'acceptable'
+
+function isQuadInside(quad: Quad, container: Quad): boolean {
+  return quad.every(corner =>
+    CORNER_INDICES.every(index => getSignedDistance(corner, getSide(container, index)) > 0),
+  )
+}
+
+/** Returns the mean length of the longer pair of opposite sides. */
+function getLongSideLength(quad: Quad): number {
+  const getLength = (index: number): number => getDistance(...getSide(quad, index))
+  return Math.max(getLength(0) + getLength(2), getLength(1) + getLength(3)) / 2
+}
+
+/** Classifies `quad`, in frame pixels, against the part of the frame that the user sees. */
+export function getFraming(quad: Quad, frame: FrameLayout, viewSize: Size): Framing {
+  if (!isQuadInside(quad, getRectCorners(getVisibleRect(frame, viewSize)))) return 'clipped'
+  const minLength = MIN_LONG_SIDE_TO_FRAME_SHORT_SIDE_RATIO * Math.min(frame.width, frame.height)
+  return getLongSideLength(quad) < minLength ? 'tooSmall' : 'acceptable'
+}
