@@ -12,6 +12,7 @@ export async function pickPhoto({ photoPicker }: FakeServices, photo: Photo | nu
   await waitFor(() => expect(photoPicker.state.getState().prompt).not.toBeNull())
   const bytes = typeof photo === 'string' ? readSpecimenPhoto(photo) : photo
   await act(async () => photoPicker.state.getState().prompt.resolve(bytes))
+  await waitFor(() => expect(screen.queryByText('Opening your photo…')).not.toBeOnTheScreen())
 }
 
 /** Goes from the wallet to the photo picker. */
