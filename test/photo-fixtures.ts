@@ -4,6 +4,9 @@ import sharp from 'sharp'
 
 const START_OF_FRAME_MARKER = Buffer.from([0xff, 0xc0])
 
+/** How far `createBothSidesPhoto` moves the card of `id-card-back` down. */
+export const BACK_CARD_OFFSET_PX = 750
+
 /** Returns a sharp pipeline on a specimen photo of 1200x1600 px. */
 export function openSpecimenPhoto(name: SpecimenPhotoName = 'id-card-front') {
   return sharp(getSpecimenPhotoPath(name))
@@ -16,7 +19,7 @@ export async function createBothSidesPhoto() {
     .toBuffer()
   return openSpecimenPhoto()
     .extend({ bottom: 500 })
-    .composite([{ input: backRegion, left: 0, top: 1200 }])
+    .composite([{ input: backRegion, left: 0, top: 450 + BACK_CARD_OFFSET_PX }])
     .jpeg({ quality: 95 })
     .toBuffer()
 }
