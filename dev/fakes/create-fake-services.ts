@@ -7,6 +7,7 @@ import { createFakeAppState, type FakeAppState } from './fake-app-state'
 import { createFakeAuthentication, type FakeAuthentication } from './fake-authentication'
 import { createFakeBackButton, type FakeBackButton } from './fake-back-button'
 import { createFakeBilling, type FakeBilling } from './fake-billing'
+import { type CameraHost, createFakeCamera, type FakeCamera } from './fake-camera'
 import { createFakeClock, type FakeClock } from './fake-clock'
 import { createFakeDatePicker, type FakeDatePicker } from './fake-date-picker'
 import { createFakeExportFiles, type FakeExportFiles } from './fake-export-files'
@@ -26,6 +27,7 @@ export interface FakeServices extends Services {
   authentication: FakeAuthentication
   backButton: FakeBackButton
   billing: FakeBilling
+  camera: FakeCamera
   clock: FakeClock
   datePicker: FakeDatePicker
   exportFiles: FakeExportFiles
@@ -42,12 +44,14 @@ export interface FakeServices extends Services {
 
 /** The parts that the browser and Node load differently. */
 interface FakeServicesOptions {
+  cameraHost: CameraHost
   cardScanner: WasmCardScanner
   fontFiles: FontFiles
   photoCodec: PhotoCodec
 }
 
 export function createFakeServices({
+  cameraHost,
   cardScanner,
   fontFiles,
   photoCodec,
@@ -62,6 +66,7 @@ export function createFakeServices({
     authentication: createFakeAuthentication(),
     backButton: createFakeBackButton(),
     billing: createFakeBilling({ clock, network }, appState),
+    camera: createFakeCamera(cardScanner, cameraHost),
     cardScanner,
     clock,
     datePicker: createFakeDatePicker(),

@@ -5,6 +5,7 @@ import { createDeviceAppState } from './app-state'
 import { createDeviceAuthentication } from './authentication'
 import { createDeviceBackButton } from './back-button'
 import { createDeviceBilling } from './billing'
+import { createDeviceCamera } from './camera'
 import { createDeviceCardScanner } from './card-scanner'
 import { createDeviceClock } from './clock'
 import { createDeviceDatePicker } from './date-picker'
@@ -30,6 +31,7 @@ export function createDeviceServices(): Services {
     authentication: createDeviceAuthentication(),
     backButton: createDeviceBackButton(),
     billing: createDeviceBilling(clock),
+    camera: createDeviceCamera(),
     cardScanner: createDeviceCardScanner(),
     clock,
     datePicker: createDeviceDatePicker(),

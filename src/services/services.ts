@@ -3,6 +3,7 @@ import type { AppState } from './app-state'
 import type { Authentication } from './authentication'
 import type { BackButton } from './back-button'
 import type { Billing } from './billing'
+import type { Camera } from './camera'
 import type { CardScanner } from './card-scanner'
 import type { Clock } from './clock'
 import type { DatePicker } from './date-picker'
@@ -25,6 +26,7 @@ export interface Services {
   authentication: Authentication
   backButton: BackButton
   billing: Billing
+  camera: Camera
   cardScanner: CardScanner
   clock: Clock
   datePicker: DatePicker

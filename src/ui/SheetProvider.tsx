@@ -1,10 +1,15 @@
 import { PortalProvider } from '@gorhom/portal'
-import { createContext, type ReactNode, useCallback, useState } from 'react'
+import { createContext, type ReactNode, use, useCallback, useState } from 'react'
 import { View } from 'react-native'
 
 import type { Unsubscribe } from '@/services/unsubscribe'
 
 export const RegisterOpenSheetContext = createContext<(() => Unsubscribe) | null>(null)
+const HasOpenSheetContext = createContext(false)
+
+export function useHasOpenSheet(): boolean {
+  return use(HasOpenSheetContext)
+}
 
 /** Hosts the sheets above `children`, and hides `children` from screen readers meanwhile. */
 export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
@@ -18,7 +23,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
     <RegisterOpenSheetContext value={registerOpenSheet}>
       <PortalProvider>
         <View aria-hidden={openSheetCount > 0} collapsable={false} className='flex-1'>
-          {children}
+          <HasOpenSheetContext value={openSheetCount > 0}>{children}</HasOpenSheetContext>
         </View>
       </PortalProvider>
     </RegisterOpenSheetContext>

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react'
 
 import type { ServicesProps } from '../services-props'
 import { BillingControls } from './BillingControls'
+import { CameraControls } from './CameraControls'
 import { NotificationControls } from './NotificationControls'
 import { PhoneControls } from './PhoneControls'
 import { PhotoPickerControls } from './PhotoPickerControls'
@@ -22,6 +23,7 @@ export function ControlPanel({ services }: ServicesProps): ReactNode {
         <p>These controls set the simulated phone.</p>
         <StorageControls services={services} />
         <PhoneControls services={services} />
+        <CameraControls camera={services.camera} />
         <SharingControls services={services} />
         <PhotoPickerControls photoPicker={services.photoPicker} />
         <BillingControls services={services} />

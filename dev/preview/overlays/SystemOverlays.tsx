@@ -13,6 +13,10 @@ export function SystemOverlays({ services }: ServicesProps): ReactNode {
   return (
     <>
       <PermissionPrompt
+        title='Allow Stampfold to use the camera?'
+        permission={services.camera.permission}
+      />
+      <PermissionPrompt
         title='Allow Stampfold to send notifications?'
         permission={services.notifications.permission}
       />
