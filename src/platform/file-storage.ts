@@ -8,7 +8,10 @@ export function createDeviceFileStorage(directory: Directory): FileStorage {
     hasFile: fileName => new File(directory, fileName).exists,
     getFileUri: fileName => new File(directory, fileName).uri,
     readFile: fileName => new File(directory, fileName).bytes(),
-    writeFile: (fileName, bytes) => new File(directory, fileName).write(bytes),
+    writeFile(fileName, bytes) {
+      directory.create({ idempotent: true, intermediates: true })
+      new File(directory, fileName).write(bytes)
+    },
     deleteFile(fileName) {
       const file = new File(directory, fileName)
       if (file.exists) file.delete()
