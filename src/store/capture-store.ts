@@ -73,7 +73,8 @@ export function createCaptureStore(
         const failure = error instanceof PhotoImportError ? error.failure : 'unreadable'
         set(draft => pushStep(popStep(draft), { name: 'importError', side, failure }))
       } finally {
-        get().clearPhotoCache()
+        // A newer import still needs its files, and clears the cache itself.
+        if (getStep()?.name !== 'importing') get().clearPhotoCache()
       }
     }
 
