@@ -22,8 +22,11 @@ import { CornerTargets } from './CornerTargets'
 import { NoDetectionHint } from './NoDetectionHint'
 import { TopLabel } from './TopLabel'
 
-/** Mipmaps keep small print from shimmering while the photo is shown reduced. */
-const MIPMAP_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear }
+/**
+ * Mipmaps keep small print from aliasing while the photo is reduced. Skia's JavaScript renderer
+ * draws an `ImageShader` black with `MipmapMode.Linear`.
+ */
+const MIPMAP_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Nearest }
 
 interface EditorCanvasProps {
   image: SkImage

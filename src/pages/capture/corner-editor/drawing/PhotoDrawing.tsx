@@ -1,4 +1,10 @@
-import { Group, Image, type SamplingOptions, type SkImage } from '@shopify/react-native-skia'
+import {
+  Group,
+  ImageShader,
+  Rect,
+  type SamplingOptions,
+  type SkImage,
+} from '@shopify/react-native-skia'
 import type { ReactNode } from 'react'
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated'
 
@@ -25,7 +31,10 @@ export function PhotoDrawing({ image, transform, sampling }: PhotoDrawingProps):
 
   return (
     <Group transform={groupTransform}>
-      <Image image={image} width={image.width()} height={image.height()} sampling={sampling} />
+      {/* The native `Image` node draws with a strict source rectangle, which disables mipmaps. */}
+      <Rect x={0} y={0} width={image.width()} height={image.height()}>
+        <ImageShader image={image} tx='clamp' ty='clamp' sampling={sampling} />
+      </Rect>
     </Group>
   )
 }
