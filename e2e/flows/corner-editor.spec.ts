@@ -12,13 +12,13 @@ import {
 import { test } from '../support/fixtures'
 
 const TOLERANCE_PT = 1.5
-const PINCH_STEP_PT = 10
+const PINCH_STEP_PT = 20
 
 function expectNear(actual: Point, expected: Point) {
   expect(getDistance(actual, expected)).toBeLessThan(TOLERANCE_PT)
 }
 
-/** Touches `anchor`, adds a second finger 60 pt to its right, and moves that one to 180 pt. */
+/** Touches `anchor`, adds a second finger 60 pt to its right, and moves that one to 300 pt. */
 async function spreadFingers(page: Page, anchor: Point) {
   const session = await page.context().newCDPSession(page)
   const dispatchTouches = (type: 'touchStart' | 'touchMove' | 'touchEnd', offsetsPt: number[]) =>
@@ -30,7 +30,7 @@ async function spreadFingers(page: Page, anchor: Point) {
   await dispatchTouches('touchStart', [0])
   await dispatchTouches('touchMove', [3])
   await dispatchTouches('touchStart', [3, 60])
-  for (let offsetPt = 60; offsetPt <= 180; offsetPt += PINCH_STEP_PT) {
+  for (let offsetPt = 60; offsetPt <= 300; offsetPt += PINCH_STEP_PT) {
     await dispatchTouches('touchMove', [3, offsetPt])
   }
   await dispatchTouches('touchEnd', [])
