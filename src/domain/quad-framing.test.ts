@@ -69,8 +69,8 @@ describe('revealHandle', () => {
     expect(revealHandle(framedViewport, quad, TOP_LEFT, LAYOUT).scale).toBe(2.5)
   })
 
-  it('zooms in when the targets of the handles overlap', () => {
-    const quad = createRectQuad(100, 100, 200, 160)
+  it('zooms in when the targets of two corners overlap', () => {
+    const quad = createRectQuad(100, 110, 200, 150)
 
     expect(revealHandle(INITIAL_VIEWPORT, quad, TOP_LEFT, LAYOUT)).toEqual(framedViewport)
   })

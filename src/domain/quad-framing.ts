@@ -29,8 +29,8 @@ const HORIZONTAL_INSET_PT = BACK_GESTURE_WIDTH_PT + HANDLE_TARGET_SIZE_PT / 2
 const VERTICAL_INSET_PT = 36
 /** A handle may leave the handle area by this much, so that a fine adjustment moves no photo. */
 const AREA_TOLERANCE_PT = 12
-/** Below this length, the targets of a side's three handles overlap. */
-const MIN_SIDE_LENGTH_PT = 2 * HANDLE_TARGET_SIZE_PT
+/** Below this length, the targets of a side's two corners overlap. */
+const MIN_SIDE_LENGTH_PT = HANDLE_TARGET_SIZE_PT
 
 export interface EditorLayout {
   viewSize: Size

@@ -8,7 +8,7 @@ import {
   withTiming,
 } from 'react-native-reanimated'
 
-import type { Quad } from '@/domain/geometry'
+import { clampNumber, getDistance, type Quad } from '@/domain/geometry'
 import { getSide } from '@/domain/quad'
 import { getHandlePosition, isSameHandle, type QuadHandle } from '@/domain/quad-handles'
 import { getLineAngle } from '@/domain/vector'
@@ -21,6 +21,9 @@ const RING_RADIUS_PT = 11
 const BAR_ENDS = { p1: { x: -11, y: 0 }, p2: { x: 11, y: 0 } }
 /** A dark border keeps the white shapes visible on a white card or table. */
 const BORDER_OPACITY = 0.35
+/** On a shorter side the bar shrinks, so that it does not touch the rings. */
+const FULL_BAR_SIDE_LENGTH_PT = 100
+const MIN_BAR_SCALE = 0.5
 const PRESSED_SCALE = 1.35
 const PRESS_TIMING = { duration: ANIMATION_DURATIONS_MS.short }
 
@@ -66,11 +69,18 @@ export function HandleDrawing({
   )
   const transform = useDerivedValue(() => {
     const { x, y } = getHandlePosition(viewQuad.get(), handle)
+    const side = getSide(viewQuad.get(), handle.index)
+    const barScale = clampNumber(
+      getDistance(side[0], side[1]) / FULL_BAR_SIDE_LENGTH_PT,
+      MIN_BAR_SCALE,
+      1,
+    )
+    const restScale = handle.kind === 'edge' ? barScale : 1
     return [
       { translateX: x },
       { translateY: y },
-      { rotate: getLineAngle(getSide(viewQuad.get(), handle.index)) },
-      { scale: pressScale.get() * easeWithOvershoot(entranceProgress.get()) },
+      { rotate: getLineAngle(side) },
+      { scale: restScale * pressScale.get() * easeWithOvershoot(entranceProgress.get()) },
     ]
   })
 
