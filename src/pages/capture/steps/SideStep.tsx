@@ -4,6 +4,7 @@ import type { WalletDocument } from '@/domain/document'
 import type { CaptureStep } from '@/store/capture-draft'
 import { getConfirmedSide } from '@/store/confirmed-side'
 
+import { ScannerStep } from '../scanner/ScannerStep'
 import { BackPromptStep } from './BackPromptStep'
 import { CornersStep } from './CornersStep'
 import { ImportErrorStep } from './ImportErrorStep'
@@ -29,7 +30,7 @@ export function SideStep({
   const { isSaving, saveSide } = useSaveSide(onSaved)
   const { capture, headerProps } = stepProps
   const { side } = step
-  const { front } = capture.sides
+  const { front, back } = capture.sides
   const draft = capture.sides[side]
   const confirmedDraft = getConfirmedSide(draft)
   const lockedFormat =
@@ -40,6 +41,21 @@ export function SideStep({
       return <ImportingStep headerProps={headerProps} />
     case 'importError':
       return <ImportErrorStep {...stepProps} side={side} failure={step.failure} />
+    case 'scanner':
+      return (
+        <ScannerStep
+          {...headerProps}
+          side={side}
+          lockedFormat={lockedFormat}
+          shouldWaitForNewCard={side === 'back' && front?.source === 'camera' && !back}
+          onCapture={({ photo, ...result }) => {
+            photo.skImage.dispose()
+            void capture.addCameraPhoto(side, { ...result, photo: photo.rgba })
+          }}
+          onImport={() => void capture.importPhoto(side)}
+          onSkip={side === 'back' && front ? capture.skipBackSide : undefined}
+        />
+      )
     case 'corners':
       return (
         draft && (

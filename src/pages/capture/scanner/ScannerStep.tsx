@@ -1,0 +1,59 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+
+import type { DocumentFormat, SideName } from '@/domain/document-format'
+import { createScannerStore } from '@/store/scanner-store'
+
+import { LiveScanner } from './components/LiveScanner'
+import { ScannerFooter } from './components/ScannerFooter'
+import { ScannerMessage } from './components/ScannerMessage'
+import { ScannerContext } from './scanner-context'
+import { useCameraAccess } from './use-camera-access'
+import type { CapturedPhoto } from './use-photo-capture'
+
+interface ScannerStepProps {
+  side: SideName
+  lockedFormat?: DocumentFormat
+  /** True when the side that was just captured may still be in view. */
+  shouldWaitForNewCard: boolean
+  /** The receiver disposes `photo.skImage`. */
+  onCapture(capturedPhoto: CapturedPhoto): void
+  onImport(): void
+  onSkip?(): void
+  onBack?(): void
+  onClose?(): void
+}
+
+export function ScannerStep({
+  side,
+  lockedFormat,
+  shouldWaitForNewCard,
+  onCapture,
+  onImport,
+  onSkip,
+  ...exitProps
+}: ScannerStepProps): ReactNode {
+  const { t } = useTranslation()
+  const [store] = useState(() => createScannerStore(!shouldWaitForNewCard, lockedFormat ?? null))
+  const status = useStore(store, state => state.status)
+  const { device, problem } = useCameraAccess()
+  const headerProps = { title: t(`scanner.titles.${side}`), ...exitProps }
+  const messageProps = { headerProps, onImport, onSkip }
+
+  function retryScan(): void {
+    store.getState().dispatchEvent({ type: 'reset' })
+    store.setState({ status: 'scanning' })
+  }
+
+  if (problem) return <ScannerMessage {...messageProps} {...problem} />
+  if (status === 'cameraFailed' || status === 'captureFailed') {
+    return <ScannerMessage {...messageProps} kind={status} onResolve={retryScan} />
+  }
+  return (
+    <ScannerContext value={store}>
+      <LiveScanner device={device} headerProps={headerProps} onCapture={onCapture} />
+      <ScannerFooter canChangeFormat={!lockedFormat} onImport={onImport} onSkip={onSkip} />
+    </ScannerContext>
+  )
+}

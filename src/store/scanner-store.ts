@@ -1,0 +1,44 @@
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import {
+  type AutoCaptureEvent,
+  type AutoCaptureState,
+  createAutoCaptureState,
+  reduceAutoCapture,
+} from '@/domain/auto-capture'
+import type { DocumentFormat } from '@/domain/document-format'
+import type { Quad } from '@/domain/geometry'
+
+type ScannerStatus = 'scanning' | 'exposing' | 'captured' | 'cameraFailed' | 'captureFailed'
+
+/** It changes with every frame, so components select only what they show. */
+export interface ScannerState extends AutoCaptureState {
+  status: ScannerStatus
+  /** Null until the user or the document fixes the format. */
+  fixedFormat: DocumentFormat | null
+  /** In view points. Null until the user moves a handle, which turns auto-capture off. */
+  manualQuad: Quad | null
+  isTorchOn: boolean
+  dispatchEvent(event: AutoCaptureEvent): void
+}
+
+export type ScannerStore = StoreApi<ScannerState>
+
+/** Creates the store for scanning one side. */
+export function createScannerStore(
+  isCaptureEnabled: boolean,
+  fixedFormat: DocumentFormat | null,
+): ScannerStore {
+  return createStore<ScannerState>(set => ({
+    ...createAutoCaptureState(isCaptureEnabled),
+    status: 'scanning',
+    fixedFormat,
+    manualQuad: null,
+    isTorchOn: false,
+    dispatchEvent: event => set(state => reduceAutoCapture(state, event)),
+  }))
+}
+
+export function getShownFormat({ fixedFormat, detectedFormat }: ScannerState): DocumentFormat {
+  return fixedFormat ?? detectedFormat.value
+}
