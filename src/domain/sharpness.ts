@@ -4,5 +4,5 @@
 /** Below this result of `CardScanner.measureSharpness`, the small print of a card is unreadable. */
 export const MIN_READABLE_SHARPNESS = 0.25
 
-/** Auto-capture waits for this `FrameAnalysis.sharpness`, so that its photo gets no blur warning. */
+/** Auto-capture waits for this `FrameAnalysis.sharpness`, which avoids the blur warning. */
 export const MIN_CAPTURE_SHARPNESS = 0.27
