@@ -10,7 +10,10 @@ export const LIFETIME_OFFER: NativeOffer = {
 }
 
 export function createTrialOffer(period: string): NativeOffer {
-  return { token: 'trial-token', phases: [{ formattedPrice: 'Free', isFree: true, period }, YEARLY_PHASE] }
+  return {
+    token: 'trial-token',
+    phases: [{ formattedPrice: 'Free', isFree: true, period }, YEARLY_PHASE],
+  }
 }
 
 /** By default, a subscription from Google Play. */

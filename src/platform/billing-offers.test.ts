@@ -9,7 +9,10 @@ describe('selectOffer', () => {
 
   it('skips an offer with a discounted first period', () => {
     const discountPhase = { formattedPrice: '0,99 €', isFree: false, period: 'P1M' }
-    const discountOffer = { token: 'discount-token', phases: [discountPhase, ...YEARLY_OFFER.phases] }
+    const discountOffer = {
+      token: 'discount-token',
+      phases: [discountPhase, ...YEARLY_OFFER.phases],
+    }
 
     expect(selectOffer([discountOffer, YEARLY_OFFER])?.token).toBe('yearly-token')
   })
@@ -26,7 +29,9 @@ describe('convertOffersToProduct', () => {
     ['P4W2D', 30],
     ['P1M', 30],
   ])('converts the trial period %s to %i days', (period, expected) => {
-    expect(convertOffersToProduct('pro_yearly', [createTrialOffer(period)])?.trialDays).toBe(expected)
+    expect(convertOffersToProduct('pro_yearly', [createTrialOffer(period)])?.trialDays).toBe(
+      expected,
+    )
   })
 
   it('sets trialDays to null when the account has no trial offer', () => {

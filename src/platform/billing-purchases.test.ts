@@ -17,9 +17,15 @@ describe('convertPurchasesToEntitlement', () => {
   })
 
   it('prefers lifetime to a subscription', () => {
-    const purchases = [createPurchaseFixture(), createPurchaseFixture({ productId: 'pro_lifetime' })]
+    const purchases = [
+      createPurchaseFixture(),
+      createPurchaseFixture({ productId: 'pro_lifetime' }),
+    ]
 
-    expect(convertPurchasesToEntitlement(purchases, NOW)).toMatchObject({ productId: 'pro_lifetime', expiresAt: null })
+    expect(convertPurchasesToEntitlement(purchases, NOW)).toMatchObject({
+      productId: 'pro_lifetime',
+      expiresAt: null,
+    })
   })
 
   it('uses the expiry that the App Store reports', () => {
@@ -43,7 +49,10 @@ describe('convertPurchasesToEntitlement', () => {
   it('keeps Pro for a cancelled subscription that the store still lists', () => {
     const purchase = createPurchaseFixture({ willRenew: false })
 
-    expect(convertPurchasesToEntitlement([purchase], NOW)).toMatchObject({ isPro: true, willRenew: false })
+    expect(convertPurchasesToEntitlement([purchase], NOW)).toMatchObject({
+      isPro: true,
+      willRenew: false,
+    })
   })
 
   it.each([

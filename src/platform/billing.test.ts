@@ -1,5 +1,10 @@
 import { nativeStoreBilling } from '@modules/store-billing/src'
-import { createPurchaseFixture, createTrialOffer, LIFETIME_OFFER, YEARLY_OFFER } from '@test/native-billing-fixtures'
+import {
+  createPurchaseFixture,
+  createTrialOffer,
+  LIFETIME_OFFER,
+  YEARLY_OFFER,
+} from '@test/native-billing-fixtures'
 
 import { createDeviceBilling } from './billing'
 
@@ -44,17 +49,26 @@ describe('purchase', () => {
   it('requests the trial offer', async () => {
     await createBilling().purchase('pro_yearly')
 
-    expect(nativeStoreBilling.requestPurchase).toHaveBeenCalledWith('pro_yearly', 'subscription', 'trial-token')
+    expect(nativeStoreBilling.requestPurchase).toHaveBeenCalledWith(
+      'pro_yearly',
+      'subscription',
+      'trial-token',
+    )
   })
 
   it.each(['success', 'alreadyOwned'])('completes on the status "%s"', async purchaseStatus => {
     const billing = createBilling({ purchaseStatus, purchases: [createPurchaseFixture()] })
 
-    expect(await billing.purchase('pro_yearly')).toMatchObject({ status: 'completed', entitlement: { isPro: true } })
+    expect(await billing.purchase('pro_yearly')).toMatchObject({
+      status: 'completed',
+      entitlement: { isPro: true },
+    })
   })
 
   it.each(['cancelled', 'pending', 'refused'])('returns the status "%s"', async status => {
-    expect(await createBilling({ purchaseStatus: status }).purchase('pro_yearly')).toEqual({ status })
+    expect(await createBilling({ purchaseStatus: status }).purchase('pro_yearly')).toEqual({
+      status,
+    })
   })
 
   it('returns "pending" when the dialog succeeds with an unpaid purchase', async () => {

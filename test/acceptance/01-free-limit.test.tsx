@@ -9,7 +9,8 @@ const LIMIT_MESSAGE = 'Your free wallet is full. Go Pro to add more.'
 
 async function openWallet({ documentCount, isPro = false }) {
   const services = await createTestServices()
-  for (let index = 0; index < documentCount; index++) storeDocumentFixture(services, { title: `Card ${index + 1}` })
+  for (let index = 0; index < documentCount; index++)
+    storeDocumentFixture(services, { title: `Card ${index + 1}` })
   if (isPro) storeProEntitlement(services)
   await renderApp(services)
   return services

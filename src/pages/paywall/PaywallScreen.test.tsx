@@ -102,7 +102,7 @@ describe('purchase', () => {
     await pressButton(TRIAL_BUTTON)
 
     expect(screen.getByRole('button', { name: TRIAL_BUTTON })).toBeEnabled()
-    expect(screen.queryByText(/store/)).toBeNull()
+    expect(screen.queryByText(/the store/i)).toBeNull()
   })
 
   it('grants Pro when a pending purchase is approved', async () => {

@@ -81,14 +81,17 @@ describe('slow purchase', () => {
     expect(screen.queryByText(PURCHASE_TIMEOUT_TITLE)).toBeNull()
   })
 
-  it.each(['inactive', 'background'])('does not count the time in a dialog that sets the app status to "%s"', async status => {
-    await startSlowPurchase()
+  it.each(['inactive', 'background'])(
+    'does not count the time in a dialog that sets the app status to "%s"',
+    async status => {
+      await startSlowPurchase()
 
-    await setAppStatus(services, status)
-    await advanceTimers(16_000)
-    await setAppStatus(services, 'active')
-    await advanceTimers(3000)
+      await setAppStatus(services, status)
+      await advanceTimers(16_000)
+      await setAppStatus(services, 'active')
+      await advanceTimers(3000)
 
-    expect(screen.getByText('Waiting for the store')).toBeOnTheScreen()
-  })
+      expect(screen.getByText('Waiting for the store')).toBeOnTheScreen()
+    },
+  )
 })
