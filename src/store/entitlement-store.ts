@@ -15,21 +15,16 @@ const ENTITLEMENT_KEY = 'entitlement'
 
 const cacheSchema = z.object({
   entitlement: entitlementSchema,
-  /** True from the start of Pro until the user dismisses the notice of its end. */
-  wasPro: z.boolean(),
+  /** Stored, so that a launch keeps Pro until the store has been asked about a renewal. */
+  isPro: z.boolean(),
+  /** True after a lapse, until `dismissProEndedNotice`. */
+  hasProEnded: z.boolean(),
 })
 
 type EntitlementCache = z.infer<typeof cacheSchema>
 
-interface EntitlementStatus {
-  entitlement: Entitlement
-  isPro: boolean
-  /** True after a lapse, until `dismissProEndedNotice`. */
-  hasProEnded: boolean
-}
-
-export interface EntitlementState extends EntitlementStatus {
-  /** Takes effect even when the cache cannot be written. */
+/** Each action takes effect even when the cache cannot be written. */
+export interface EntitlementState extends EntitlementCache {
   applyEntitlement(entitlement: Entitlement): void
   /** Evaluates the cached entitlement again at the current time. */
   checkExpiry(): void
@@ -40,43 +35,36 @@ export function createEntitlementStore({
   clock,
   keyValueStorage,
 }: Pick<Services, 'clock' | 'keyValueStorage'>): StoreApi<EntitlementState> {
-  let cache: EntitlementCache = readStoredValue(keyValueStorage, ENTITLEMENT_KEY, cacheSchema) ?? {
-    entitlement: createFreeEntitlement(clock.getNow()),
-    wasPro: false,
-  }
-
-  function getStatus(): EntitlementStatus {
-    const isPro = isEntitlementActive(cache.entitlement, clock.getNow())
-    return { entitlement: cache.entitlement, isPro, hasProEnded: cache.wasPro && !isPro }
-  }
-
-  function updateCache(changes: Partial<EntitlementCache>): void {
-    cache = { ...cache, ...changes }
-    try {
-      writeStoredValue(keyValueStorage, ENTITLEMENT_KEY, cache)
-    } catch {
-      // A full disk must not withhold a purchase. The next refresh writes the cache again.
+  return createStore<EntitlementState>((set, get) => {
+    function updateCache(changes: Partial<EntitlementCache>): void {
+      set(changes)
+      const { entitlement, isPro, hasProEnded } = get()
+      try {
+        writeStoredValue(keyValueStorage, ENTITLEMENT_KEY, { entitlement, isPro, hasProEnded })
+      } catch {
+        // A full disk must not withhold a purchase. The next refresh writes the cache again.
+      }
     }
-  }
 
-  return createStore<EntitlementState>(set => ({
-    ...getStatus(),
+    function evaluateEntitlement(entitlement: Entitlement): void {
+      const isPro = isEntitlementActive(entitlement, clock.getNow())
+      const hasProEnded = !isPro && (get().isPro || get().hasProEnded)
+      updateCache({ entitlement, isPro, hasProEnded })
+    }
 
-    applyEntitlement(entitlement) {
-      // The stores stop listing a subscription once it has expired.
-      const trialUsed = entitlement.trialUsed || cache.entitlement.trialUsed
-      updateCache({
-        entitlement: { ...entitlement, trialUsed },
-        wasPro: cache.wasPro || entitlement.isPro,
-      })
-      set(getStatus())
-    },
+    return {
+      entitlement: createFreeEntitlement(clock.getNow()),
+      isPro: false,
+      hasProEnded: false,
+      ...readStoredValue(keyValueStorage, ENTITLEMENT_KEY, cacheSchema),
 
-    checkExpiry: () => set(getStatus()),
-
-    dismissProEndedNotice() {
-      updateCache({ wasPro: false })
-      set(getStatus())
-    },
-  }))
+      applyEntitlement(entitlement) {
+        // The stores stop listing a subscription once it has expired.
+        const trialUsed = entitlement.trialUsed || get().entitlement.trialUsed
+        evaluateEntitlement({ ...entitlement, trialUsed })
+      },
+      checkExpiry: () => evaluateEntitlement(get().entitlement),
+      dismissProEndedNotice: () => updateCache({ hasProEnded: false }),
+    }
+  })
 }

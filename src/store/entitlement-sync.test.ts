@@ -49,6 +49,19 @@ describe('startEntitlementSync', () => {
     expect(store.getState().entitlement.expiresAt).toMatch(/^2029-01/)
   })
 
+  it('keeps isPro true throughout a launch months after a renewal', async () => {
+    const services = await createProServices()
+    services.clock.setTime(new Date(2028, 5, 1))
+    const stores = createStores(services)
+    const isProValues = [stores.entitlementStore.getState().isPro]
+    stores.entitlementStore.subscribe(({ isPro }) => isProValues.push(isPro))
+
+    startEntitlementSync(services, stores)
+    await flushPromises()
+
+    expect(isProValues).not.toContain(false)
+  })
+
   it('revokes Pro without a grace period when the store confirms the expiry', async () => {
     const services = await createProServices()
     services.billing.account.state.setState({ willRenew: false })

@@ -5,12 +5,11 @@ import { combineSubscriptions, type Unsubscribe } from '@/services/unsubscribe'
 
 import type { Stores } from './create-stores'
 
-/** The only function that revokes Pro. When it rejects, the cached entitlement still applies. */
-export async function refreshEntitlement(
+/** Applies the entitlement that the store reports. Only a reachable store can revoke Pro. */
+async function refreshEntitlement(
   { billing, network }: Services,
   { entitlementStore }: Stores,
 ): Promise<void> {
-  entitlementStore.getState().checkExpiry()
   const previous = entitlementStore.getState()
   const entitlement = await billing.getEntitlement()
 
@@ -30,9 +29,11 @@ export async function refreshEntitlement(
 /** Runs `refreshEntitlement` now and on each foreground, and applies the store's own updates. */
 export function startEntitlementSync(services: Services, stores: Stores): Unsubscribe {
   function startRefresh(): void {
-    refreshEntitlement(services, stores).catch(error =>
-      stores.diagnosticsStore.getState().recordError('refreshEntitlement', error),
-    )
+    // The expiry check comes last: a subscription that renewed while the app was closed must not
+    // lapse in between, which would turn off the lock.
+    void refreshEntitlement(services, stores)
+      .catch(error => stores.diagnosticsStore.getState().recordError('refreshEntitlement', error))
+      .then(stores.entitlementStore.getState().checkExpiry)
   }
 
   function handleEntitlementChange(entitlement: Entitlement): void {
