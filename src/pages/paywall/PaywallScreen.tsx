@@ -74,7 +74,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
         contentContainerClassName='grow gap-2 px-4'
         onContentSizeChange={() => outcome && scrollViewRef.current?.scrollToEnd()}
       >
-        <ProOverview reason={route.params.reason} />
+        <ProOverview reason={route.params.reason} isCompact={notice !== null} />
         {product && (
           <PlanList
             products={products}

@@ -15,7 +15,7 @@ import { Text } from '@/ui/Text'
 import { FEATURE_ICONS } from '../feature-icons'
 
 /** The safe-area heights at which each part fits while both plans stay visible. */
-const MIN_HEIGHTS = { largeTitle: 600, featureSubtitles: 690, appIcon: 760 }
+const MIN_HEIGHTS = { largeTitle: 600, featureSubtitles: 670, appIcon: 730 }
 
 function FeatureRow({
   feature,
@@ -40,8 +40,14 @@ function FeatureRow({
   )
 }
 
+interface ProOverviewProps {
+  reason: PaywallReason
+  /** Omits the app icon, which leaves room for a notice below the plans. */
+  isCompact: boolean
+}
+
 /** The title, why the paywall opened, and the features. */
-export function ProOverview({ reason }: { reason: PaywallReason }): ReactNode {
+export function ProOverview({ reason, isCompact }: ProOverviewProps): ReactNode {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const height = useSafeAreaFrame().height - insets.top - insets.bottom
@@ -50,7 +56,7 @@ export function ProOverview({ reason }: { reason: PaywallReason }): ReactNode {
   return (
     <View className='grow justify-around gap-2'>
       <View className='items-center'>
-        {height >= MIN_HEIGHTS.appIcon && (
+        {!isCompact && height >= MIN_HEIGHTS.appIcon && (
           <View className='pb-1.5'>
             <AppIcon size={60} />
           </View>
