@@ -1,4 +1,5 @@
 import {
+  AlphaType,
   FilterMode,
   MipmapMode,
   Skia,
@@ -40,24 +41,28 @@ function createGamutPaint(matrix: GamutMatrix): SkPaint {
   return paint
 }
 
-/** Reduces `source` to the size limit and flattens it on white. The caller disposes `skImage`. */
-export function createWorkingImage(source: SkImage, paint: SkPaint | null = null): WorkingImage {
+/** Reduces `source` to the size limit, converts it to sRGB and flattens it on white. */
+function normalizeImage(source: SkImage, gamutMatrix?: GamutMatrix): SkImage {
   const size = getWorkingSize(getImageSize(source))
-  const skImage = renderImage(size, canvas => {
-    canvas.scale(size.width / source.width(), size.height / source.height())
-    canvas.drawImageOptions(source, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint)
-  })
-  return { skImage, rgba: readRgbaImage(skImage) }
+  return runAndDispose(gamutMatrix ? createGamutPaint(gamutMatrix) : Skia.Paint(), paint =>
+    renderImage(size, canvas => {
+      canvas.scale(size.width / source.width(), size.height / source.height())
+      canvas.drawImageOptions(source, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint)
+    }),
+  )
 }
 
 /** Throws `ImageDecodeError` unless `bytes` is a JPEG or PNG. The caller disposes `skImage`. */
 export function decodeWorkingImage(bytes: Uint8Array): WorkingImage {
   // On a phone, Skia's surfaces have no colour space, so drawing does not convert to sRGB.
   const gamut = extractGamut(bytes)
-  const paint = gamut ? createGamutPaint(gamut.matrix) : Skia.Paint()
-  return runAndDispose(paint, () =>
-    runAndDispose(decodeImage(gamut?.untaggedBytes ?? bytes), source =>
-      createWorkingImage(source, paint),
-    ),
-  )
+  const source = decodeImage(gamut?.untaggedBytes ?? bytes)
+  const isNormalized =
+    !gamut &&
+    source.getImageInfo().alphaType === AlphaType.Opaque &&
+    Math.max(source.width(), source.height()) <= MAX_WORKING_IMAGE_SIZE_PX
+  const skImage = isNormalized
+    ? source
+    : runAndDispose(source, () => normalizeImage(source, gamut?.matrix))
+  return { skImage, rgba: readRgbaImage(skImage) }
 }
