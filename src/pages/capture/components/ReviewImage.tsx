@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { getSideSizeMm } from '@/domain/document-format'
-import type { Size } from '@/domain/geometry'
+import { fitRect, type Size } from '@/domain/geometry'
 import type { SidePreview, SideVariant } from '@/imaging/render-side'
 import { ANIMATION_DURATIONS_MS, SCREEN_PADDING } from '@/theme/dimensions'
 import { MAX_COMPACT_FONT_SCALE } from '@/theme/typography'
@@ -12,7 +12,9 @@ import { SideImage } from '@/ui/SideImage'
 import { Text } from '@/ui/Text'
 import { ZoomableView } from '@/ui/ZoomableView'
 
-const CAPTION_AREA_HEIGHT = 48
+import { QuarterTurn } from './QuarterTurn'
+
+const CAPTION_AREA_HEIGHT = 56
 
 interface ReviewImageProps {
   preview: SidePreview
@@ -33,6 +35,10 @@ export function ReviewImage({
     width: size.width - 2 * SCREEN_PADDING,
     height: size.height - CAPTION_AREA_HEIGHT,
   }
+  const sizeMm = getSideSizeMm(crop)
+  // Only Rotate changes the crop while this component is mounted.
+  const [initialCrop] = useState(crop)
+  const rectBeforeTurn = fitRect({ width: sizeMm.height, height: sizeMm.width }, maxSize)
   const originalStyle = useAnimatedStyle(() => ({
     opacity: withTiming(variant === 'original' ? 1 : 0, {
       duration: ANIMATION_DURATIONS_MS.medium,
@@ -41,19 +47,23 @@ export function ReviewImage({
 
   return (
     <ZoomableView size={size}>
-      <View>
+      <QuarterTurn
+        key={crop.orientation}
+        isEnabled={crop !== initialCrop}
+        startScale={rectBeforeTurn.height / fitRect(sizeMm, maxSize).width}
+      >
         <SideImage uri={uris.enhanced} layout={crop} maxSize={maxSize} label={label} />
         <Animated.View style={[StyleSheet.absoluteFill, originalStyle]}>
           <SideImage uri={uris.original} layout={crop} maxSize={maxSize} />
         </Animated.View>
-      </View>
+      </QuarterTurn>
       <Text
         variant='caption'
         color='muted'
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         className='pt-3'
       >
-        {t(`common.formats.${crop.format}`)} · {t('common.sizeMm', { ...getSideSizeMm(crop) })}
+        {t(`common.formats.${crop.format}`)} · {t('common.sizeMm', { ...sizeMm })}
       </Text>
     </ZoomableView>
   )
