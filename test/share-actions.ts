@@ -6,6 +6,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import type { Point, Rect } from '@/domain/geometry'
 
+import { storeDocumentFixture } from './document-fixtures'
+import { renderApp } from './render-app'
 import { pressButton, pressControl } from './user-actions'
 
 /** Starts on the Wallet, and ends on the purpose step. */
@@ -62,4 +64,21 @@ export async function receiveSharedFile({ sharing }: FakeServices) {
 export async function shareFile(services: FakeServices, buttonName = 'Share') {
   await pressButton(buttonName)
   return receiveSharedFile(services)
+}
+
+/** Stores a document, starts the app and opens the composer. */
+export async function renderComposer(
+  services: FakeServices,
+  fixture?: Parameters<typeof storeDocumentFixture>[1],
+) {
+  const { title } = storeDocumentFixture(services, fixture)
+  await renderApp(services)
+  await openComposer(title)
+}
+
+/** Like `renderComposer`, but continues to the format step with the purpose Hotel. */
+export async function renderFormatStep(...parameters: Parameters<typeof renderComposer>) {
+  await renderComposer(...parameters)
+  await selectPurpose()
+  await continueToFormatStep()
 }

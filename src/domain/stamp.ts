@@ -28,7 +28,7 @@ export interface StampText {
 }
 
 /** Returns `name` on one line, with single spaces and composed accents. */
-export function normalizeRecipientName(name: string): string {
+function normalizeRecipientName(name: string): string {
   return name
     .normalize('NFC')
     .replace(/[\s\p{Cc}]+/gu, ' ')
@@ -60,4 +60,9 @@ export function getStampedSizePx(layout: SideLayout): Size {
   const { width, height } = getSideSizePx(layout)
   const footerHeight = Math.round(width * FOOTER_HEIGHT_TO_WIDTH_RATIO)
   return { width, height: height + Math.min(footerHeight, MAX_FOOTER_HEIGHT_PX) }
+}
+
+/** Returns the share of a stamped image's height that lies above the footer band. */
+export function getSideHeightRatio(layout: SideLayout): number {
+  return getSideSizePx(layout).height / getStampedSizePx(layout).height
 }

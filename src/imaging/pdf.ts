@@ -1,4 +1,4 @@
-// pdf-lib is large and slow to evaluate, so load this module only with `import()`.
+// pdf-lib is large and slow to evaluate, so the app loads this module only with an inline require.
 import {
   grayscale,
   PDFDocument,
@@ -8,9 +8,16 @@ import {
   StandardFonts,
 } from '@cantoo/pdf-lib'
 
-import { MM_PER_INCH, SIDE_DENSITY_DPI } from '@/domain/document-format'
+import {
+  getSideSizeMm,
+  MM_PER_INCH,
+  SIDE_DENSITY_DPI,
+  type SideLayout,
+} from '@/domain/document-format'
+import type { Size } from '@/domain/geometry'
 import { PAPER_SIZES_MM, type PaperSize } from '@/domain/paper-size'
 import { arrangeSides, getPageDirection, scaleArrangement } from '@/domain/side-arrangement'
+import { getSideHeightRatio } from '@/domain/stamp'
 
 import type { StampedSide } from './stamped-side'
 
@@ -39,14 +46,25 @@ interface PdfOptions {
   printNote: string
 }
 
+/** Returns the size with the footer band, free of the rounding in the side's pixel size. */
+function getPrintedSize(layout: SideLayout): Size {
+  const { width, height } = getSideSizeMm(layout)
+  return {
+    width: width * POINTS_PER_MM,
+    height: (height * POINTS_PER_MM) / getSideHeightRatio(layout),
+  }
+}
+
 async function drawSides(page: PDFPage, sides: readonly StampedSide[]): Promise<void> {
   const arrangementPx = arrangeSides(sides, getPageDirection(sides))
   const { size, placements } = scaleArrangement(arrangementPx, POINTS_PER_PIXEL)
   for (const { side, rect } of placements) {
+    const { width, height } = getPrintedSize(side)
     const x = (page.getWidth() - size.width) / 2 + rect.x
-    const y = page.getHeight() - TOP_MARGIN - rect.y - rect.height
-    page.drawImage(await page.doc.embedJpg(side.stampedJpegBytes), { ...rect, x, y })
-    page.drawRectangle({ ...rect, x, y, borderColor: INK_COLOR, borderWidth: HAIRLINE_WIDTH })
+    const box = { x, y: page.getHeight() - TOP_MARGIN - rect.y - height, width, height }
+    // The image covers the inner half of the stroke, so the outline hides nothing of the card.
+    page.drawRectangle({ ...box, borderColor: INK_COLOR, borderWidth: 2 * HAIRLINE_WIDTH })
+    page.drawImage(await page.doc.embedJpg(side.stampedJpegBytes), box)
   }
 }
 

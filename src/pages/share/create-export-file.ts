@@ -16,7 +16,8 @@ export async function createExportFile(
     return { fileName, mimeType: 'image/jpeg', bytes: createStackedJpeg(sides) }
   }
 
-  const { createPdf } = await import('@/imaging/pdf')
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- evaluates pdf-lib on first use
+  const { createPdf }: typeof import('@/imaging/pdf') = require('@/imaging/pdf')
   const bytes = await createPdf(sides, { paperSize, printNote: i18n.t('share.printNote') })
   return { fileName, mimeType: 'application/pdf', bytes }
 }

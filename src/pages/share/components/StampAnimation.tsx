@@ -13,8 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Rect, Size } from '@/domain/geometry'
 import { getRedactionRect } from '@/domain/redaction'
-import { getStampedSizePx, getWatermarkFontSize, STAMP_ANGLE_DEGREES } from '@/domain/stamp'
-import { getSideSizePx } from '@/domain/document-format'
+import { getSideHeightRatio, getWatermarkFontSize, STAMP_ANGLE_DEGREES } from '@/domain/stamp'
 import type { StampedSide } from '@/imaging/stamped-side'
 import { ANIMATION_DURATIONS_MS } from '@/theme/dimensions'
 import { playCaptureHaptic } from '@/ui/haptics'
@@ -82,8 +81,7 @@ export function StampAnimation({
 }: StampAnimationProps): ReactNode {
   const approachProgress = useSharedValue(0)
   const impactProgress = useSharedValue(0)
-  const sideHeightRatio = getSideSizePx(side).height / getStampedSizePx(side).height
-  const sideSize = { width: rect.width, height: rect.height * sideHeightRatio }
+  const sideSize = { width: rect.width, height: rect.height * getSideHeightRatio(side) }
 
   const sideStyle = useAnimatedStyle(() => ({
     transform: [{ scale: interpolate(impactProgress.get(), [0, 0.4, 1], [1, 0.965, 1]) }],

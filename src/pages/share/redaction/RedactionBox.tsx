@@ -15,10 +15,10 @@ import { getRectStyle } from '../get-rect-style'
 
 const EMPTY_RECT = { x: 0, y: 0, width: 0, height: 0 }
 const HANDLE_POSITION_CLASS_NAMES = [
-  '-left-2 -top-2',
-  '-right-2 -top-2',
-  '-bottom-2 -right-2',
-  '-bottom-2 -left-2',
+  '-left-1.5 -top-1.5',
+  '-right-1.5 -top-1.5',
+  '-bottom-1.5 -right-1.5',
+  '-bottom-1.5 -left-1.5',
 ]
 
 interface RedactionBoxProps {
@@ -45,7 +45,10 @@ interface SelectionFrameProps {
   zoomedSideRect: DerivedValue<Rect>
 }
 
-/** Drawn outside the zoomed content, so that its handles keep their size. */
+/**
+ * Not part of the zoomed content, so that its handles keep their size. Its border lies inside the
+ * box, so that it hides nothing that the box leaves uncovered.
+ */
 export function SelectionFrame({ draft, zoomedSideRect }: SelectionFrameProps): ReactNode {
   const frameStyle = useAnimatedStyle(() => {
     const { redactions, selectedIndex } = draft.get()
@@ -55,7 +58,7 @@ export function SelectionFrame({ draft, zoomedSideRect }: SelectionFrameProps): 
   })
   return (
     <Animated.View style={[{ pointerEvents: 'none' }, frameStyle]}>
-      <View className='absolute -inset-0.5 border-2 border-primary' />
+      <View className='absolute inset-0 border-2 border-primary' />
       {HANDLE_POSITION_CLASS_NAMES.map(className => (
         <View
           key={className}

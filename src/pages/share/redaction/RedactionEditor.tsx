@@ -21,7 +21,7 @@ function ExcludedSideMessage(): ReactNode {
     <View className='flex-1 items-center justify-center gap-2 px-4'>
       <Icon icon={EyeSlashIcon} color='muted' size={40} weight='light' />
       <Text variant='label' color='muted' className='text-center'>
-        {t('share.redaction.backLeftOut')}
+        {t('share.redaction.excludedBackMessage')}
       </Text>
     </View>
   )

@@ -27,10 +27,12 @@ export function RedactionStep({
 }: RedactionStepProps): ReactNode {
   const { t } = useTranslation()
   const sideStates = useShareJob(job => job.sides)
+  const isBackIncluded = useShareJob(job => job.isBackIncluded)
   const hasTwoSides = sideNames.length === 2
   const hasRedactions = sideStates[side.name].redactions.length > 0
 
   function getSideLabel(sideName: SideName): string {
+    if (sideName === 'back' && !isBackIncluded) return t('share.redaction.excludedBackTab')
     const label = t(`common.sides.${sideName}`)
     const count = sideStates[sideName].redactions.length
     return count > 0 ? t('share.redaction.sideWithCount', { side: label, count }) : label

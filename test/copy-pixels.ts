@@ -1,0 +1,32 @@
+import type { Rect } from '@/domain/geometry'
+import type { RgbaImage } from '@/services/card-scanner'
+
+import { getAreaPixels } from './image-pixels'
+
+const CARD_HEIGHT_PX = 638
+
+/** The most that JPEG ringing lifts a channel of a black box, along its edges. */
+export const MAX_ENCODED_BLACK_LEVEL = 48
+
+/** `area` is in fractions of the landscape card at the top of `copy`. */
+function getCardPixels(copy: RgbaImage, area: Rect) {
+  return getAreaPixels({ ...copy, height: CARD_HEIGHT_PX }, area)
+}
+
+/** Returns the brightest channel value inside `area` of the first card. */
+export function getMaxCardLevel(copy: RgbaImage, area: Rect) {
+  const channelValues = getCardPixels(copy, area).flat()
+  return Math.max(...new Set(channelValues))
+}
+
+/** Returns the share of the first card's middle that has the red tint of the stamp. */
+export function getWatermarkRatio(copy: RgbaImage) {
+  const pixels = getCardPixels(copy, { x: 0.35, y: 0.35, width: 0.3, height: 0.25 })
+  return pixels.filter(([red, green]) => red > green + 25).length / pixels.length
+}
+
+/** Returns the share of light pixels in the dark band below the first card. */
+export function getFooterTextRatio(copy: RgbaImage) {
+  const pixels = getCardPixels(copy, { x: 0, y: 1, width: 1, height: 0.11 })
+  return pixels.filter(([red]) => red > 128).length / pixels.length
+}
