@@ -14,6 +14,7 @@ import type { FrameLayout } from '@/domain/frame-mapping'
 import type { Quad, Size } from '@/domain/geometry'
 import { encodeJpeg } from '@/imaging/jpeg'
 import {
+  createSkiaImage,
   decodeImage,
   getImageSize,
   readRgbaImage,
@@ -80,17 +81,23 @@ function rotateToSensor(canvas: SkCanvas): void {
   canvas.rotate(-90, 0, 0)
 }
 
+/** Scales and rotates the surface once, so that each frame only copies it. */
+function createFrameSurface(surface: SkImage): SkImage {
+  const snapshot = renderImage(FRAME_LAYOUT, canvas => {
+    rotateToSensor(canvas)
+    drawScaledImage(canvas, surface, UPRIGHT_FRAME_SIZE)
+  })
+  // CanvasKit copies an opaque image, but blends a snapshot pixel by pixel.
+  return createSkiaImage(runAndDispose(snapshot, readRgbaImage))
+}
+
 export async function loadSceneRenderer(files: SceneFiles): Promise<SceneRenderer> {
   const sideEntries = await Promise.all(
     SCENE_SPECIMENS.map(async name => [name, decodeImage(await files.readSide(name))]),
   )
   const sides: Record<SceneSpecimen, SkImage> = Object.fromEntries(sideEntries)
   const surface = decodeImage(await files.readSurface())
-  // Scaled and rotated once, so that each frame only copies it.
-  const frameSurface = renderImage(FRAME_LAYOUT, canvas => {
-    rotateToSensor(canvas)
-    drawScaledImage(canvas, surface, UPRIGHT_FRAME_SIZE)
-  })
+  const frameSurface = createFrameSurface(surface)
 
   function drawScene(canvas: SkCanvas, { card, isBlurred, isDim }: SceneState, size: Size): void {
     const drawCard = isBlurred ? drawBlurredSide : drawSide
