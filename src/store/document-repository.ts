@@ -29,7 +29,9 @@ function listFileNames(document: WalletDocument | null): string[] {
   return document ? getDocumentSides(document).map(side => side.fileName) : []
 }
 
+/** Returns true also when a damaged `documentId` or record makes it impossible to tell. */
 function isFileInUse(storage: Storage, fileName: string, documentId: string): boolean {
+  if (!walletDocumentSchema.shape.id.safeParse(documentId).success) return true
   const hasRecord = storage.keyValueStorage.getValue(DOCUMENT_KEY_PREFIX + documentId) !== undefined
   const document = readDocument(storage, documentId)
   const isRecordUnreadable = hasRecord && document === null
