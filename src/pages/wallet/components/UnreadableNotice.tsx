@@ -1,21 +1,23 @@
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useDocumentStore } from '@/store/stores-context'
+import { useUpdateSettings } from '@/pages/settings/use-update-settings'
+import { useDocumentStore, useSettingsStore } from '@/store/stores-context'
 import { Notice } from '@/ui/Notice'
 
-/** Reports unreadable records. Once dismissed, it returns at the next launch. */
+/** Reports unreadable records. Once dismissed, it returns only when there are more of them. */
 export function UnreadableNotice(): ReactNode {
   const { t } = useTranslation()
   const count = useDocumentStore(state => state.unreadableCount)
-  const [isDismissed, setIsDismissed] = useState(false)
-  if (count === 0 || isDismissed) return null
+  const dismissedCount = useSettingsStore(state => state.settings.dismissedUnreadableCount)
+  const updateSettings = useUpdateSettings()
+  if (count <= dismissedCount) return null
   return (
     <Notice
       tone='warning'
       title={t('wallet.unreadable.title', { count })}
       message={t('wallet.unreadable.message', { count })}
-      onDismiss={() => setIsDismissed(true)}
+      onDismiss={() => updateSettings({ dismissedUnreadableCount: count })}
     />
   )
 }
