@@ -1,7 +1,7 @@
 import { createQuad, createRectQuad, roundQuad } from '@test/quad-fixtures'
 
 import { getPhotoLimits } from './quad-limits'
-import { snapHandle, type SnapRequest } from './quad-snap'
+import { getSearchQuad, snapHandle, type SnapRequest } from './quad-snap'
 
 const LIMITS = getPhotoLimits({ width: 1000, height: 1000 }, [])
 const REQUEST: SnapRequest = {
@@ -10,6 +10,16 @@ const REQUEST: SnapRequest = {
   searchRadiusPx: 30,
 }
 const REFINED_QUAD = createRectQuad(190, 180, 810, 620)
+
+describe('getSearchQuad', () => {
+  it('covers the quarter of each side that is next to a dragged corner', () => {
+    expect(getSearchQuad(REQUEST)).toEqual(createRectQuad(200, 200, 350, 300))
+  })
+
+  it('covers the whole of a dragged edge', () => {
+    expect(getSearchQuad({ ...REQUEST, handle: { kind: 'edge', index: 0 } })).toEqual(REQUEST.quad)
+  })
+})
 
 describe('snapHandle', () => {
   it('moves only the dragged corner', () => {

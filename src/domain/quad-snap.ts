@@ -4,7 +4,9 @@ import { CORNER_INDICES, getSide } from './quad'
 import { replaceSide } from './quad-drag'
 import type { QuadHandle } from './quad-handles'
 import { isChangeAllowed, type QuadLimits } from './quad-limits'
+import { interpolatePoints } from './vector'
 
+const CORNER_SEARCH_LENGTH_RATIO = 0.25
 const MIN_SNAP_DISTANCE_PX = 0.5
 /** Two sides that meet at a flat angle can intersect far from where either was released. */
 const MAX_SNAP_DISTANCE_TO_RADIUS_RATIO = 2
@@ -13,6 +15,17 @@ export interface SnapRequest {
   quad: Quad
   handle: QuadHandle
   searchRadiusPx: number
+}
+
+/**
+ * Returns the quad along whose sides to search for edges. For a corner it is the quad shrunk towards
+ * that corner, so that the corner snaps even while its neighbours are still far from the card.
+ */
+export function getSearchQuad({ quad, handle }: SnapRequest): Quad {
+  if (handle.kind === 'edge') return quad
+  return mapQuad(quad, corner =>
+    interpolatePoints(quad[handle.index], corner, CORNER_SEARCH_LENGTH_RATIO),
+  )
 }
 
 /**

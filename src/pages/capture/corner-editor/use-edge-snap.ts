@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react'
 
 import type { Quad } from '@/domain/geometry'
 import type { QuadLimits } from '@/domain/quad-limits'
-import { snapHandle, type SnapRequest } from '@/domain/quad-snap'
+import { getSearchQuad, snapHandle, type SnapRequest } from '@/domain/quad-snap'
 import type { RgbaImage } from '@/services/card-scanner'
 import { useServices } from '@/services/services-context'
 import { useRecordError } from '@/store/stores-context'
@@ -25,7 +25,7 @@ export function useEdgeSnap({ request, image, limits, onSnap }: EdgeSnapOptions)
     if (!request) return
     let isCurrent = true
     cardScanner
-      .refineQuad(image, request.quad, request.searchRadiusPx)
+      .refineQuad(image, getSearchQuad(request), request.searchRadiusPx)
       .then(refinedQuad => {
         const snappedQuad = snapHandle(request, refinedQuad, limits)
         if (!isCurrent || !snappedQuad) return
