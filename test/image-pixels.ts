@@ -45,7 +45,7 @@ export function getMeanDifference(actual: RgbaImage, expected: RgbaImage) {
   }
   const { abs } = Math
   const differenceSum = actual.pixels.reduce(
-    (sum, value, index) => sum + abs(value - expected.pixels[index]),
+    (sum, value, index) => sum + abs(value - (expected.pixels[index] ?? 0)),
     0,
   )
   return differenceSum / (actual.width * actual.height * 3)
