@@ -2,11 +2,12 @@ import { readSpecimenSide } from '@dev/specimens/read-specimen-file'
 import { applySensorResponse, type SceneEffects } from '@dev/specimens/scenes/compose-scene'
 import { createRandomSampler } from '@dev/specimens/seeded-random'
 import type { SpecimenName } from '@dev/specimens/specimen-catalog'
-import { decodePixels } from '@test/image-pixels'
 import sharp from 'sharp'
 
 import type { Size } from '@/domain/geometry'
 import type { RgbaImage } from '@/services/card-scanner'
+
+import { decodePixels } from './image-pixels'
 
 type Rgb = [red: number, green: number, blue: number]
 
@@ -56,7 +57,7 @@ export function exposeImage(
 
 /** Returns the largest difference between the channels of two colours. */
 export function getColorDistance(color: Rgb, otherColor: Rgb): number {
-  return Math.max(...color.map((value, channel) => Math.abs(value - otherColor[channel]!)))
+  return Math.max(...color.map((value, channel) => Math.abs(value - otherColor[channel])))
 }
 
 /** Returns the difference between the largest and the smallest green value of `colors`. */
