@@ -5,7 +5,7 @@ const SCENE_MESSAGES = {
   documents: /Keep as many as you carry/,
   reminders: /A heads-up 60 days/,
   lock: /Lock your wallet/,
-  pdf: /Real-size copies/,
+  pdf: /Copies that print at real size/,
 }
 
 test('banner and rewarded ad', async ({ preview }) => {

@@ -6,7 +6,8 @@ async function openSettings(preview: PreviewPage) {
   await preview.app.getByRole('tab', { name: 'Settings' }).click()
 }
 
-test('paywall plans and purchase outcomes', async ({ preview }) => {
+test('paywall plans and purchase outcomes', async ({ page, preview }) => {
+  await page.clock.install()
   await openSettings(preview)
   await preview.app.getByRole('switch', { name: /App lock/ }).click()
   await preview.expectText('$9.99')
@@ -29,6 +30,11 @@ test('paywall plans and purchase outcomes', async ({ preview }) => {
   await preview.inspectScreen('paywall-pending')
 
   await preview.setControl('Store', 'slow')
+  await preview.pressButton('Buy for $24.99')
+  await page.clock.fastForward(15_000)
+  await preview.expectText('The store hasn’t answered yet')
+  await preview.inspectScreen('paywall-purchase-timeout')
+
   await preview.pressButton('Buy for $24.99')
   await preview.inspectScreen('paywall-purchasing')
 })
