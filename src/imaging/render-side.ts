@@ -3,8 +3,10 @@ import { type DocumentCrop, getCornerRadius, getSideSizePx } from '@/domain/docu
 import { getQualityWarning, type QualityWarning } from '@/domain/quality-warning'
 import type { CardScanner, RgbaImage } from '@/services/card-scanner'
 
+import { convertToSrgb } from './convert-gamut'
 import { encodeJpeg, encodeJpegDataUri } from './jpeg'
 import { createSkiaImage, runAndDispose } from './skia-image'
+import type { PhotoPixels } from './working-image'
 
 export const SIDE_VARIANTS = ['enhanced', 'original'] as const
 export type SideVariant = (typeof SIDE_VARIANTS)[number]
@@ -16,13 +18,14 @@ export interface SidePreview {
   warning: QualityWarning | null
 }
 
-function rectifySide(
+async function rectifySide(
   scanner: CardScanner,
-  photo: RgbaImage,
+  photo: PhotoPixels,
   crop: DocumentCrop,
 ): Promise<RgbaImage> {
   const size = getSideSizePx(crop)
-  return scanner.rectifyImage(photo, crop.quad, size, getCornerRadius(size))
+  const side = await scanner.rectifyImage(photo, crop.quad, size, getCornerRadius(size))
+  return photo.gamutMatrix ? convertToSrgb(side, photo.gamutMatrix) : side
 }
 
 function enhanceSide(scanner: CardScanner, side: RgbaImage): Promise<RgbaImage> {
@@ -31,7 +34,7 @@ function enhanceSide(scanner: CardScanner, side: RgbaImage): Promise<RgbaImage> 
 
 export async function renderSidePreview(
   scanner: CardScanner,
-  photo: RgbaImage,
+  photo: PhotoPixels,
   crop: DocumentCrop,
 ): Promise<SidePreview> {
   const [original, sharpness] = await Promise.all([
@@ -49,7 +52,7 @@ export async function renderSidePreview(
 /** Renders `crop` of `photo` as the JPEG that is stored. */
 export async function encodeSide(
   scanner: CardScanner,
-  photo: RgbaImage,
+  photo: PhotoPixels,
   crop: DocumentCrop,
   variant: SideVariant,
 ): Promise<EncodedSide> {

@@ -1,11 +1,4 @@
-import {
-  AlphaType,
-  FilterMode,
-  MipmapMode,
-  Skia,
-  type SkImage,
-  type SkPaint,
-} from '@shopify/react-native-skia'
+import { AlphaType, FilterMode, MipmapMode, type SkImage } from '@shopify/react-native-skia'
 
 import { extractGamut, type GamutMatrix } from '@/domain/color-profile'
 import type { Size } from '@/domain/geometry'
@@ -15,10 +8,15 @@ import { decodeImage, getImageSize, readRgbaImage, renderImage, runAndDispose } 
 
 export const MAX_WORKING_IMAGE_SIZE_PX = 3072
 
+export interface PhotoPixels extends RgbaImage {
+  /** Set when the pixels are not sRGB. Only the much smaller rectified side is converted. */
+  gamutMatrix?: GamutMatrix
+}
+
 /** An upright, opaque photo: `skImage` for drawing, and the same pixels for the card scanner. */
 export interface WorkingImage {
   skImage: SkImage
-  rgba: RgbaImage
+  rgba: PhotoPixels
 }
 
 function getWorkingSize({ width, height }: Size): Size {
@@ -29,40 +27,21 @@ function getWorkingSize({ width, height }: Size): Size {
   }
 }
 
-function createGamutPaint(matrix: GamutMatrix): SkPaint {
-  const { ColorFilter } = Skia
-  const colorMatrix = [...matrix.flatMap(row => [...row, 0, 0]), ...[0, 0, 0, 1, 0]]
-  const toLinearSrgb = ColorFilter.MakeCompose(
-    ColorFilter.MakeMatrix(colorMatrix),
-    ColorFilter.MakeSRGBToLinearGamma(),
-  )
-  const paint = Skia.Paint()
-  paint.setColorFilter(ColorFilter.MakeCompose(ColorFilter.MakeLinearToSRGBGamma(), toLinearSrgb))
-  return paint
-}
-
-/** Reduces `source` to the size limit, converts it to sRGB and flattens it on white. */
-function normalizeImage(source: SkImage, gamutMatrix?: GamutMatrix): SkImage {
+/** Reduces `source` to the size limit and flattens it on white. */
+function normalizeImage(source: SkImage): SkImage {
   const size = getWorkingSize(getImageSize(source))
-  return runAndDispose(gamutMatrix ? createGamutPaint(gamutMatrix) : Skia.Paint(), paint =>
-    renderImage(size, canvas => {
-      canvas.scale(size.width / source.width(), size.height / source.height())
-      canvas.drawImageOptions(source, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint)
-    }),
-  )
+  return renderImage(size, canvas => {
+    canvas.scale(size.width / source.width(), size.height / source.height())
+    canvas.drawImageOptions(source, 0, 0, FilterMode.Linear, MipmapMode.Nearest)
+  })
 }
 
 /** Throws `ImageDecodeError` unless `bytes` is a JPEG or PNG. The caller disposes `skImage`. */
 export function decodeWorkingImage(bytes: Uint8Array): WorkingImage {
-  // On a phone, Skia's surfaces have no colour space, so drawing does not convert to sRGB.
   const gamut = extractGamut(bytes)
   const source = decodeImage(gamut?.untaggedBytes ?? bytes)
-  const isNormalized =
-    !gamut &&
-    source.getImageInfo().alphaType === AlphaType.Opaque &&
-    Math.max(source.width(), source.height()) <= MAX_WORKING_IMAGE_SIZE_PX
-  const skImage = isNormalized
-    ? source
-    : runAndDispose(source, () => normalizeImage(source, gamut?.matrix))
-  return { skImage, rgba: readRgbaImage(skImage) }
+  const isOpaque = source.getImageInfo().alphaType === AlphaType.Opaque
+  const isWithinLimit = Math.max(source.width(), source.height()) <= MAX_WORKING_IMAGE_SIZE_PX
+  const skImage = isOpaque && isWithinLimit ? source : runAndDispose(source, normalizeImage)
+  return { skImage, rgba: { ...readRgbaImage(skImage), gamutMatrix: gamut?.matrix } }
 }

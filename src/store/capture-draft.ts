@@ -1,8 +1,8 @@
 import type { DocumentCrop, SideName } from '@/domain/document-format'
 import type { ImportFailure } from '@/domain/photo-import'
 import type { SidePreview, SideVariant } from '@/imaging/render-side'
+import type { PhotoPixels } from '@/imaging/working-image'
 import type { CaptureSource } from '@/route-types'
-import type { RgbaImage } from '@/services/card-scanner'
 
 export type StepName = 'scanner' | 'importing' | 'corners' | 'review' | 'backPrompt' | 'details'
 
@@ -12,7 +12,7 @@ export type CaptureStep =
 
 export interface SidePhoto {
   source: CaptureSource
-  photo: RgbaImage
+  photo: PhotoPixels
   detectedCrop: DocumentCrop | null
 }
 
