@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useFlowExit } from '@/pages/use-flow-exit'
 import type { RootScreenProps } from '@/route-types'
 import { getConfirmedSide } from '@/store/confirmed-side'
 import { useDocument } from '@/store/stores-context'
@@ -11,17 +12,29 @@ import { DoubleTapGuard } from './components/DoubleTapGuard'
 import { DetailsStep } from './steps/DetailsStep'
 import { SideStep } from './steps/SideStep'
 import { useCapture } from './use-capture'
-import { useCaptureExit } from './use-capture-exit'
 import { useCaptureForm } from './use-capture-form'
 
-export function CaptureScreen({ route: { params } }: RootScreenProps<'Capture'>): ReactNode {
+export function CaptureScreen({
+  navigation,
+  route: { params },
+}: RootScreenProps<'Capture'>): ReactNode {
   const { t } = useTranslation()
   const { capture, step } = useCapture(params)
-  const exit = useCaptureExit(capture)
+  const hasEarlierStep = capture.steps.length > 1
+  const exit = useFlowExit({
+    hasEarlierStep,
+    hasUnsavedWork: capture.sides.front !== null || capture.sides.back !== null,
+    onStepBack: capture.goBack,
+  })
   const targetDocument = useDocument(params.target?.documentId ?? '')
   const front = getConfirmedSide(capture.sides.front)
   const form = useCaptureForm(front?.preview.crop.format)
-  const headerProps = capture.steps.length > 1 ? { onBack: exit.goBack } : { onClose: exit.goBack }
+  const headerProps = hasEarlierStep ? { onBack: exit.goBack } : { onClose: exit.goBack }
+
+  const isCancelled = capture.steps.length === 0
+  useEffect(() => {
+    if (isCancelled) exit.closeScreen()
+  }, [exit, isCancelled])
 
   return (
     <>
@@ -31,7 +44,9 @@ export function CaptureScreen({ route: { params } }: RootScreenProps<'Capture'>)
           front={front}
           back={getConfirmedSide(capture.sides.back)}
           onBack={exit.goBack}
-          onSaved={exit.openDocument}
+          onSaved={documentId =>
+            exit.exitFlow(() => navigation.replace('Document', { documentId }))
+          }
         />
       ) : (
         <ThemeScope scheme='dark'>
