@@ -37,7 +37,7 @@ describe('capturing one side of a stored document', () => {
   it('adds the back and keeps the front', async () => {
     await startSideImport(/Add the back/)
 
-    await importSide(services, 'id-card-back')
+    await importSide(services, 'membership-card-back')
     await screen.findByText('Back side saved')
 
     expect(readStoredDocuments(services)).toMatchObject([
