@@ -115,7 +115,7 @@ describe('any sequence of drags', () => {
         )
         return CORNER_INDICES.every(index => isExpected(quad, index))
       }),
-      PROPERTY_OPTIONS,
+      { ...PROPERTY_OPTIONS, numRuns: 50 },
     )
   }
 

@@ -123,7 +123,8 @@ describe('opening', () => {
 describe('dragging', () => {
   it('renders once for a drag of 50 moves', async () => {
     await renderEditor()
-    await dragCorner('Top left', FAR_OFFSET)
+    // After this snap, the next drag causes no second render for a snap of its own.
+    await dragCorner('Top left', NEAR_OFFSET)
     handleRender.mockClear()
 
     await dragCorner('Top left', { x: 0, y: -20 }, { stepCount: 50 })
@@ -159,12 +160,22 @@ describe('snapping', () => {
 
     await dragCorner('Top left', NEAR_OFFSET)
 
-    expect(await getDistanceFromCard(0)).toBeLessThan(8)
+    expect(await getDistanceFromCard(0)).toBeLessThan(3)
     expect(selectionAsync).toHaveBeenCalledTimes(1)
   })
 
-  it('plays no haptic tick far from the card', async () => {
-    await renderEditor()
+  it('snaps a corner whose neighbours are far from the card', async () => {
+    const quad = createQuad([135, 587], [990, 380], [1112, 1034], [30, 1156])
+    await renderEditor({ initialCrop: { ...DETECTED_CROP, quad } })
+
+    await dragCorner('Top left', { x: 3, y: 3 })
+
+    expect(await getDistanceFromCard(0)).toBeLessThan(3)
+  })
+
+  it('plays no haptic tick when no edge is near', async () => {
+    const { cardScanner } = await renderEditor()
+    jest.spyOn(cardScanner, 'refineQuad').mockImplementationOnce(async (_, quad) => quad)
 
     await dragCorner('Top left', FAR_OFFSET)
 
@@ -186,7 +197,7 @@ describe('snapping', () => {
 
     await dragCorner('Top right', NEAR_OFFSET)
 
-    expect(await getDistanceFromCard(1)).toBeLessThan(8)
+    expect(await getDistanceFromCard(1)).toBeLessThan(3)
   })
 
   it('drops a result that arrives after a later change', async () => {

@@ -21,7 +21,7 @@ export interface EditorState {
   history: readonly Outline[]
   /** Set when the last change was the move of a handle. */
   movedHandle?: QuadHandle
-  /** Set from a snap until a change by anything else. This handle does not snap again. */
+  /** The handle that last snapped. It snaps again only after a change by something else. */
   snappedHandle?: QuadHandle
   snapRequest?: SnapRequest
 }

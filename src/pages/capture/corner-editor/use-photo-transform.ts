@@ -21,6 +21,8 @@ const TIMING = { duration: ANIMATION_DURATIONS_MS.long, easing: Easing.out(Easin
 
 interface PhotoView {
   transform: DerivedValue<PhotoTransform>
+  /** Shows the whole photo, with no zoom. */
+  fittedTransform: PhotoTransform
   pinchGesture: PinchGesture
   /** A worklet. */
   panPhoto(viewOffset: Point): void
@@ -64,5 +66,5 @@ export function usePhotoTransform(
     viewport.set(panViewport(viewport.get(), viewOffset, viewSize))
   }
 
-  return { transform, pinchGesture, panPhoto }
+  return { transform, fittedTransform, pinchGesture, panPhoto }
 }

@@ -54,7 +54,7 @@ export function EditorCanvas({
   )
   const entrance = useEntrance()
   const { outlineProgress, handleProgress } = entrance
-  const { transform, pinchGesture, panPhoto } = usePhotoTransform(
+  const { transform, fittedTransform, pinchGesture, panPhoto } = usePhotoTransform(
     state,
     limits.bounds,
     layout,
@@ -70,9 +70,10 @@ export function EditorCanvas({
 
   // The entrance moves the outline in from the photo's border.
   const borderQuad = alignQuad(getRectCorners(limits.bounds), quad)
+  const startQuad = convertQuadToView(borderQuad, fittedTransform)
   const viewQuad = useDerivedValue(() => {
-    const shownQuad = interpolateQuads(borderQuad, currentQuad.get(), outlineProgress.get())
-    return convertQuadToView(shownQuad, transform.get())
+    const endQuad = convertQuadToView(currentQuad.get(), transform.get())
+    return interpolateQuads(startQuad, endQuad, outlineProgress.get())
   })
 
   return (
