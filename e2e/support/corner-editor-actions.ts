@@ -5,7 +5,7 @@ import type { Point } from '@/domain/geometry'
 import { pickPhoto, startImport } from './capture-actions'
 import type { PreviewPage } from './preview-page'
 
-export type CornerName = 'Top left' | 'Top right' | 'Bottom right' | 'Bottom left'
+type CornerName = 'Top left' | 'Top right' | 'Bottom right' | 'Bottom left'
 
 export async function openCornerEditor(preview: PreviewPage, photo: SpecimenPhotoName) {
   await preview.installApp('empty')

@@ -31,7 +31,7 @@ export function getOppositeLines(quad: Quad, index: CornerIndex): Line[] {
  * Returns the smallest distance from a corner to a line through two other corners. It is negative
  * for a concave or crossed quad, and near zero for a tiny, thin or almost triangular one.
  */
-export function getMinAltitude(quad: Quad): number {
+function getMinAltitude(quad: Quad): number {
   'worklet'
   const altitudes = CORNER_INDICES.flatMap(index =>
     getOppositeLines(quad, index).map(line => getSignedDistance(quad[index], line)),
