@@ -10,16 +10,6 @@ const MIN_NOTCHED_PHONE_HEIGHT = 700
 const NOTCHED_PHONE_INSETS = { top: 47, right: 0, bottom: 30, left: 0 }
 const SMALL_PHONE_INSETS = { top: 20, right: 0, bottom: 0, left: 0 }
 
-function StatusBarIcons(): ReactNode {
-  return (
-    <svg width='50' height='12' viewBox='0 0 50 12' fill='currentColor'>
-      <path d='M0 8h3v4H0zM4.500 5.500h3V12h-3zM9 3h3v9H9zM13.500 0h3v12h-3zM48 4h1.500v4H48z' />
-      <rect x='25.5' y='0.5' width='21' height='11' rx='3' fill='none' stroke='currentColor' />
-      <rect x='27.5' y='2.5' width='17' height='7' rx='1.5' />
-    </svg>
-  )
-}
-
 interface PhoneFrameProps {
   children: ReactNode
   overlays: ReactNode
@@ -42,10 +32,7 @@ export function PhoneFrame({ children, overlays }: PhoneFrameProps): ReactNode {
         </SafeAreaFrameContext>
       </div>
       {overlays}
-      <div aria-hidden className='phone-status-bar' style={{ height: insets.top }}>
-        9:41
-        <StatusBarIcons />
-      </div>
+      <div className='phone-status-bar' style={{ height: insets.top }} />
       {hasNotch && <div className='phone-home-indicator' />}
     </div>
   )
