@@ -116,6 +116,10 @@ describe('while capture is disabled', () => {
     expect(reduceSteps(steps, options).isCaptureEnabled).toBe(false)
   })
 
+  it('treats a tap as confirmation of the side', () => {
+    expect(reduceSteps([{}, 'tap'], options).isSideConfirmed).toBe(true)
+  })
+
   it('shows the hint "turnOver"', () => {
     expect(reduceSteps([{}], options).hint.value).toBe('turnOver')
   })

@@ -16,6 +16,7 @@ export type ScanHint =
   | 'pointAtCard'
   | 'showCorners'
   | 'moveCloser'
+  | 'reduceTilt'
   | 'moreLight'
   | 'refocus'
   | 'holdStill'
@@ -33,6 +34,8 @@ export interface AutoCaptureState {
   outline: TrackedOutline | null
   /** False while the side that was just captured may still be in view. */
   isCaptureEnabled: boolean
+  /** True when a tap has enabled capture: the user says that the side in view is a new one. */
+  isSideConfirmed: boolean
   isManualAvailable: boolean
   hint: Debounced<ScanHint>
   detectedFormat: Debounced<DocumentFormat>
@@ -43,15 +46,22 @@ export type AutoCaptureEvent =
   | { type: 'tap' }
   /** The camera has stopped or restarted, so earlier frames no longer count. */
   | { type: 'reset' }
+  /** The photo shows the side that was captured before. */
+  | { type: 'duplicate' }
+
+const STOPPED_STATE = {
+  frame: null,
+  firstFrameTimeMs: null,
+  outline: null,
+  hint: { value: 'starting', lastMatchTimeMs: -Infinity },
+} as const
 
 export function createAutoCaptureState(isCaptureEnabled: boolean): AutoCaptureState {
   return {
-    frame: null,
-    firstFrameTimeMs: null,
-    outline: null,
+    ...STOPPED_STATE,
     isCaptureEnabled,
+    isSideConfirmed: false,
     isManualAvailable: false,
-    hint: { value: 'starting', lastMatchTimeMs: -Infinity },
     detectedFormat: { value: 'ID1', lastMatchTimeMs: -Infinity },
   }
 }
@@ -73,6 +83,7 @@ function selectHint(state: AutoCaptureState, isDim: boolean): ScanHint {
   if (!outline) return isDim ? 'moreLight' : 'pointAtCard'
   if (outline.framing === 'clipped') return 'showCorners'
   if (outline.framing === 'tooSmall') return 'moveCloser'
+  if (outline.framing === 'tilted') return 'reduceTilt'
   if (outline.isSharp) return 'holdStill'
   if (isDim) return 'moreLight'
   // Blur is due to motion until the card has been stable.
@@ -119,6 +130,7 @@ function applyTap(state: AutoCaptureState): AutoCaptureState {
   return {
     ...state,
     isCaptureEnabled: true,
+    isSideConfirmed: state.isSideConfirmed || !state.isCaptureEnabled,
     outline: frame &&
       outline && { ...outline, stableQuad: outline.quad, stableStartTimeMs: frame.timeMs },
   }
@@ -134,9 +146,8 @@ export function reduceAutoCapture(
     case 'tap':
       return applyTap(state)
     case 'reset':
-      return {
-        ...createAutoCaptureState(state.isCaptureEnabled),
-        isManualAvailable: state.isManualAvailable,
-      }
+      return { ...state, ...STOPPED_STATE }
+    case 'duplicate':
+      return { ...state, isCaptureEnabled: false }
   }
 }

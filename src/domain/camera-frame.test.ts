@@ -15,6 +15,10 @@ describe('getFraming', () => {
     expect(getFraming(createRectQuad(500, 300, 740, 680), FRAME, VIEW_SIZE)).toBe('tooSmall')
   })
 
+  it('returns "tilted" for a strongly foreshortened quad', () => {
+    expect(getFraming(createRectQuad(500, 200, 720, 700), FRAME, VIEW_SIZE)).toBe('tilted')
+  })
+
   it('returns "clipped" for a quad inside the frame but outside the view', () => {
     expect(getFraming(createRectQuad(500, 150, 800, 650), FRAME, VIEW_SIZE)).toBe('clipped')
   })

@@ -7,6 +7,8 @@ import { getSignedDistance } from './vector'
 
 /** At this size a card is about 270 dpi in the working image, and a passport page 190 dpi. */
 const MIN_LONG_SIDE_TO_FRAME_SHORT_SIDE_RATIO = 0.4
+/** A card looks this elongated at a tilt of about 40°, where its depth blurs part of it. */
+const MAX_APPARENT_ASPECT_RATIO = 2.1
 
 /** All that reaches JavaScript of one camera frame. `crop` is in pixels of the unrotated buffer. */
 export interface AnalyzedFrame extends FrameLayout {
@@ -17,7 +19,7 @@ export interface AnalyzedFrame extends FrameLayout {
   sharpness: number
 }
 
-export type Framing = 'clipped' | 'tooSmall' | 'acceptable'
+export type Framing = 'clipped' | 'tooSmall' | 'tilted' | 'acceptable'
 
 function isQuadInside(quad: Quad, container: Quad): boolean {
   return quad.every(corner =>
@@ -25,15 +27,19 @@ function isQuadInside(quad: Quad, container: Quad): boolean {
   )
 }
 
-/** Returns the mean length of the longer pair of opposite sides. */
-function getLongSideLength(quad: Quad): number {
+/** Returns the mean length of each pair of opposite sides. */
+function getSideLengths(quad: Quad): [number, number] {
   const getLength = (index: number): number => getDistance(...getSide(quad, index))
-  return Math.max(getLength(0) + getLength(2), getLength(1) + getLength(3)) / 2
+  return [(getLength(0) + getLength(2)) / 2, (getLength(1) + getLength(3)) / 2]
 }
 
 /** Classifies `quad`, in frame pixels, against the part of the frame that the user sees. */
 export function getFraming(quad: Quad, frame: FrameLayout, viewSize: Size): Framing {
   if (!isQuadInside(quad, getRectCorners(getVisibleRect(frame, viewSize)))) return 'clipped'
+  const sideLengths = getSideLengths(quad)
+  const longSideLength = Math.max(...sideLengths)
   const minLength = MIN_LONG_SIDE_TO_FRAME_SHORT_SIDE_RATIO * Math.min(frame.width, frame.height)
-  return getLongSideLength(quad) < minLength ? 'tooSmall' : 'acceptable'
+  if (longSideLength < minLength) return 'tooSmall'
+  const aspectRatio = longSideLength / Math.min(...sideLengths)
+  return aspectRatio > MAX_APPARENT_ASPECT_RATIO ? 'tilted' : 'acceptable'
 }

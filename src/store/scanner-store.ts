@@ -8,12 +8,15 @@ import {
 } from '@/domain/auto-capture'
 import type { DocumentFormat } from '@/domain/document-format'
 import type { Quad } from '@/domain/geometry'
+import type { CroppedPhoto } from '@/imaging/compare-sides'
 
 type ScannerStatus = 'scanning' | 'exposing' | 'captured' | 'cameraFailed' | 'captureFailed'
 
 /** It changes with every frame, so components select only what they show. */
 export interface ScannerState extends AutoCaptureState {
   status: ScannerStatus
+  /** The side that the camera has just captured, which must not be captured again. */
+  previousSide: CroppedPhoto | null
   /** Null until the user or the document fixes the format. */
   fixedFormat: DocumentFormat | null
   /** In view points. Null until the user moves a handle, which turns auto-capture off. */
@@ -26,12 +29,13 @@ export type ScannerStore = StoreApi<ScannerState>
 
 /** Creates the store for scanning one side. */
 export function createScannerStore(
-  isCaptureEnabled: boolean,
+  previousSide: CroppedPhoto | null,
   fixedFormat: DocumentFormat | null,
 ): ScannerStore {
   return createStore<ScannerState>(set => ({
-    ...createAutoCaptureState(isCaptureEnabled),
+    ...createAutoCaptureState(previousSide === null),
     status: 'scanning',
+    previousSide,
     fixedFormat,
     manualQuad: null,
     isTorchOn: false,

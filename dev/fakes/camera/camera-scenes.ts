@@ -8,7 +8,7 @@ const WOBBLE_DURATION_MS = 2000
 /** A side is in view for long enough to be captured, and captured again after a retake. */
 const TURN_INTERVAL_MS = 6000
 const TURN_DURATION_MS = 1200
-const WIDTH_RATIO = 0.58
+const WIDTH_RATIO = 0.56
 
 export const SCENE_SPECIMENS = [
   'id-card-front',
@@ -36,7 +36,7 @@ function createPose(timeMs: number, wobble = 0, displacement = 0): Pose {
   const amplitude = 0.001 + 0.05 * wobble
   return {
     center: {
-      x: 0.5 + 0.5 * amplitude * Math.sin(timeMs / 130),
+      x: 0.495 + 0.5 * amplitude * Math.sin(timeMs / 130),
       y: 0.52 + amplitude * Math.cos(timeMs / 170) + 0.8 * displacement,
     },
     widthRatio: WIDTH_RATIO,
@@ -75,6 +75,7 @@ export const CAMERA_SCENES = {
   'empty-table': () => ({}),
   shaking: ({ timeMs }) => getFrontState(createPose(timeMs, 0.8)),
   distant: ({ timeMs }) => getFrontState({ ...createPose(timeMs), widthRatio: 0.33 }),
+  tilted: ({ timeMs }) => getFrontState({ ...createPose(timeMs), tiltDegrees: 45 }),
   clipped: ({ timeMs }) => getFrontState({ ...createPose(timeMs), center: { x: 0.66, y: 0.52 } }),
   dim: ({ timeMs, isTorchOn }) => ({
     ...getFrontState(createPose(timeMs)),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
 import type { DocumentFormat, SideName } from '@/domain/document-format'
+import type { CroppedPhoto } from '@/imaging/compare-sides'
 import { createScannerStore } from '@/store/scanner-store'
 
 import { LiveScanner } from './components/LiveScanner'
@@ -10,14 +11,13 @@ import { ScannerFooter } from './components/ScannerFooter'
 import { ScannerMessage } from './components/ScannerMessage'
 import { ScannerContext } from './scanner-context'
 import { useCameraAccess } from './use-camera-access'
-import type { CapturedPhoto } from './use-photo-capture'
+import type { CapturedPhoto } from './process-photo'
 
 interface ScannerStepProps {
   side: SideName
   lockedFormat?: DocumentFormat
-  /** True when the side that was just captured may still be in view. */
-  shouldWaitForNewCard: boolean
-  /** The receiver disposes `photo.skImage`. */
+  /** The side that the camera has just captured, and that may still be in view. */
+  previousSide: CroppedPhoto | null
   onCapture(capturedPhoto: CapturedPhoto): void
   onImport(): void
   onSkip?(): void
@@ -28,14 +28,14 @@ interface ScannerStepProps {
 export function ScannerStep({
   side,
   lockedFormat,
-  shouldWaitForNewCard,
+  previousSide,
   onCapture,
   onImport,
   onSkip,
   ...exitProps
 }: ScannerStepProps): ReactNode {
   const { t } = useTranslation()
-  const [store] = useState(() => createScannerStore(!shouldWaitForNewCard, lockedFormat ?? null))
+  const [store] = useState(() => createScannerStore(previousSide, lockedFormat ?? null))
   const status = useStore(store, state => state.status)
   const { device, problem } = useCameraAccess()
   const headerProps = { title: t(`scanner.titles.${side}`), ...exitProps }

@@ -1,48 +1,25 @@
 import { type RefObject, useEffect, useEffectEvent } from 'react'
+import { useTranslation } from 'react-i18next'
 
 import { shouldCapture } from '@/domain/auto-capture'
-import { type CameraCrop, selectCameraCrop } from '@/domain/camera-crop'
-import {
-  convertFrameQuadToPhoto,
-  convertViewQuadToFrame,
-  type FrameLayout,
-} from '@/domain/frame-mapping'
 import type { Size } from '@/domain/geometry'
-import { decodeWorkingImage, type WorkingImage } from '@/imaging/working-image'
 import type { CameraController } from '@/services/camera'
-import type { CardScanner, RgbaImage } from '@/services/card-scanner'
 import { useServices } from '@/services/services-context'
-import { getShownFormat, type ScannerState } from '@/store/scanner-store'
+import type { ScannerStore } from '@/store/scanner-store'
 import { useRecordError } from '@/store/stores-context'
 import { playCaptureHaptic } from '@/ui/haptics'
+import { showToast } from '@/ui/Toast'
 
+import { type CapturedPhoto, processPhoto, type ShutterSnapshot } from './process-photo'
 import { useScannerState, useScannerStore } from './scanner-context'
-import { getGuideQuad, getLiveQuad } from './view-quads'
 
-export interface CapturedPhoto extends CameraCrop {
-  photo: WorkingImage
-}
-
-/** `state` and `frame` are those at the moment of the shutter. */
-async function findCrop(
-  cardScanner: CardScanner,
-  photo: RgbaImage,
-  { state, frame, viewSize }: { state: ScannerState; frame: FrameLayout; viewSize: Size },
-): Promise<CameraCrop> {
-  const viewQuad = state.manualQuad ?? getLiveQuad(state, viewSize)
-  const frameQuad = convertViewQuadToFrame(
-    viewQuad ?? getGuideQuad(state, viewSize),
-    frame,
-    viewSize,
-  )
-  return selectCameraCrop({
-    photoSize: photo,
-    detectedCrop: await cardScanner.detectQuad(photo),
-    shownQuad: convertFrameQuadToPhoto(frameQuad, frame, photo),
-    isGuide: viewQuad === null,
-    shownFormat: getShownFormat(state),
-    fixedFormat: state.fixedFormat,
-  })
+async function exposePhoto(controller: CameraController, store: ScannerStore): Promise<Uint8Array> {
+  store.setState({ status: 'exposing' })
+  const jpegBytes = await controller.capturePhoto()
+  // Earlier feedback would shake the phone, and prompt the user to move it, during the exposure.
+  playCaptureHaptic()
+  store.setState({ status: 'captured' })
+  return jpegBytes
 }
 
 /** Takes the photo when auto-capture fires. Returns the function for the manual shutter. */
@@ -50,42 +27,40 @@ export function usePhotoCapture(
   controllerRef: RefObject<CameraController | null>,
   viewSize: Size,
   onCapture: (capturedPhoto: CapturedPhoto) => void,
-): () => Promise<void> {
+): () => void {
+  const { t } = useTranslation()
   const { cardScanner } = useServices()
   const store = useScannerStore()
   const recordError = useRecordError()
 
-  async function exposePhoto(controller: CameraController): Promise<Uint8Array> {
-    store.setState({ status: 'exposing' })
-    const jpegBytes = await controller.capturePhoto()
-    // Earlier feedback would shake the phone, and prompt the user to move it, during the exposure.
-    playCaptureHaptic()
-    store.setState({ status: 'captured' })
-    return jpegBytes
+  function rejectDuplicate(): void {
+    store.getState().dispatchEvent({ type: 'duplicate' })
+    store.setState({ status: 'scanning' })
+    showToast('info', t('scanner.duplicate.title'), t('scanner.duplicate.message'))
   }
 
-  async function takePhoto(): Promise<void> {
+  async function takePhoto(trigger: ShutterSnapshot['trigger']): Promise<void> {
     const state = store.getState()
-    const { frame, status } = state
-    if (!controllerRef.current || !frame || status !== 'scanning') return
-    let photo: WorkingImage | undefined
+    if (!controllerRef.current || !state.frame || state.status !== 'scanning') return
+    const snapshot = { ...state, trigger, frameLayout: state.frame, viewSize }
     try {
-      photo = decodeWorkingImage(await exposePhoto(controllerRef.current))
-      const cameraCrop = await findCrop(cardScanner, photo.rgba, { state, frame, viewSize })
+      const jpegBytes = await exposePhoto(controllerRef.current, store)
+      const capturedPhoto = await processPhoto(cardScanner, jpegBytes, snapshot)
       const isCameraMounted = controllerRef.current !== null
-      if (isCameraMounted) return onCapture({ photo, ...cameraCrop })
+      if (!isCameraMounted) store.setState({ status: 'captureFailed' })
+      else if (capturedPhoto) onCapture(capturedPhoto)
+      else rejectDuplicate()
     } catch (error) {
       recordError('capturePhoto', error)
+      store.setState({ status: 'captureFailed' })
     }
-    photo?.skImage.dispose()
-    store.setState({ status: 'captureFailed' })
   }
 
   const isCaptureDue = useScannerState(state => shouldCapture(state) && !state.manualQuad)
-  const handleCaptureDue = useEffectEvent(takePhoto)
+  const handleCaptureDue = useEffectEvent(() => void takePhoto('auto'))
   useEffect(() => {
-    if (isCaptureDue) void handleCaptureDue()
+    if (isCaptureDue) handleCaptureDue()
   }, [isCaptureDue])
 
-  return takePhoto
+  return () => void takePhoto('manual')
 }

@@ -47,11 +47,12 @@ export function SideStep({
           {...headerProps}
           side={side}
           lockedFormat={lockedFormat}
-          shouldWaitForNewCard={side === 'back' && front?.source === 'camera' && !back}
-          onCapture={({ photo, ...result }) => {
-            photo.skImage.dispose()
-            void capture.addCameraPhoto(side, { ...result, photo: photo.rgba })
-          }}
+          previousSide={
+            side === 'back' && front?.source === 'camera' && front.preview && !back
+              ? { photo: front.photo, crop: front.preview.crop }
+              : null
+          }
+          onCapture={capturedPhoto => void capture.addCameraPhoto(side, capturedPhoto)}
           onImport={() => void capture.importPhoto(side)}
           onSkip={side === 'back' && front ? capture.skipBackSide : undefined}
         />

@@ -3,6 +3,7 @@ import { BoundingBoxIcon } from 'phosphor-react-native/src/icons/BoundingBox'
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera'
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle'
 import { CornersOutIcon } from 'phosphor-react-native/src/icons/CornersOut'
+import { DeviceMobileCameraIcon } from 'phosphor-react-native/src/icons/DeviceMobileCamera'
 import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe'
 import { HandTapIcon } from 'phosphor-react-native/src/icons/HandTap'
 import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard'
@@ -27,6 +28,7 @@ const SYMBOLS = {
   pointAtPassport: <Icon icon={GlobeIcon} color='primary' />,
   showCorners: <Icon icon={CornersOutIcon} color='warning' />,
   moveCloser: <Icon icon={MagnifyingGlassPlusIcon} color='warning' />,
+  reduceTilt: <Icon icon={DeviceMobileCameraIcon} color='warning' />,
   moreLight: <Icon icon={SunIcon} color='warning' />,
   refocus: <Icon icon={HandTapIcon} color='warning' />,
   holdStill: <ProgressRing />,

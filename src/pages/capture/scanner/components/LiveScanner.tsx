@@ -13,7 +13,7 @@ import { ScreenHeader } from '@/ui/ScreenHeader'
 import { useLayoutSize } from '@/ui/use-layout-size'
 
 import { useScannerState, useScannerStore } from '../scanner-context'
-import type { CapturedPhoto } from '../use-photo-capture'
+import type { CapturedPhoto } from '../process-photo'
 import { Viewfinder } from './Viewfinder'
 
 const SCRIM_HEIGHT_PT = 120
