@@ -108,7 +108,10 @@ describe('redaction', () => {
     expect(listColors(getAreaPixels({ ...image, height: 1011 }, box))).toEqual(['0,0,0'])
   })
 
-  it('stays black within the tolerance after JPEG encoding', async () => {
+  it.each([
+    ['up to its edges', ID_CARD_NUMBER_AREA, MAX_ENCODED_BLACK_LEVEL],
+    ['from 2 px inside', { x: 0.337, y: 0.613, width: 0.206, height: 0.064 }, 24],
+  ])('stays black after JPEG encoding, %s', async (_extent, area, maxLevel) => {
     const side = createStampedSide(
       readSide('id-card-front'),
       [ID_CARD_NUMBER_AREA],
@@ -117,7 +120,7 @@ describe('redaction', () => {
 
     const image = await decodePixels(side.stampedJpegBytes)
 
-    expect(getMaxCardLevel(image, ID_CARD_NUMBER_AREA)).toBeLessThanOrEqual(MAX_ENCODED_BLACK_LEVEL)
+    expect(getMaxCardLevel(image, area)).toBeLessThanOrEqual(maxLevel)
   })
 })
 

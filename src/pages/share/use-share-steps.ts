@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 
 import type { SideName } from '@/domain/document-format'
 import type { RootNavigation } from '@/route-types'
@@ -45,6 +45,12 @@ export function useShareSteps(sideNames: readonly SideName[]): ShareSteps {
     else if (shouldConfirmDiscard) setIsConfirmingDiscard(true)
     else closeComposer()
   }
+
+  // iOS's back swipe would take over a box that is drawn from the left edge of the card.
+  const isRedactionStep = step === 'front' || step === 'back'
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !isRedactionStep })
+  }, [isRedactionStep, navigation])
 
   useBackButton(isFocused, goToPreviousStep)
   usePreventRemove(isFocused && (stepIndex > 0 || shouldConfirmDiscard), ({ data }) => {

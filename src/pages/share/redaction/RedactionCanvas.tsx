@@ -25,7 +25,9 @@ export function RedactionCanvas({ side, zoom }: { side: LoadedSide; zoom: SideZo
   const boxViewCount = sideState.redactions.length + 1
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(zoom.pinchGesture, editGesture)}>
+    <GestureDetector
+      gesture={Gesture.Simultaneous(zoom.pinchGesture, zoom.doubleTapGesture, editGesture)}
+    >
       <View collapsable={false} className='absolute inset-0 overflow-hidden'>
         <Animated.View style={[StyleSheet.absoluteFill, zoom.contentStyle]}>
           <View

@@ -39,7 +39,7 @@ export function RedactionEditor({ side, canExclude }: RedactionEditorProps): Rea
   const zoom = useSideZoom(side, viewSize ?? UNMEASURED_SIZE)
   return (
     <>
-      <View className='-mx-4 min-h-[190px] flex-1 bg-fill' onLayout={handleLayout}>
+      <View className='-mx-4 min-h-[164px] flex-1 bg-fill' onLayout={handleLayout}>
         {isExcluded ? (
           <ExcludedSideMessage />
         ) : (

@@ -8,6 +8,7 @@ import { SegmentedControl } from '@/ui/SegmentedControl'
 import { ContinueButton } from '../components/ContinueButton'
 import { StepLayout } from '../components/StepLayout'
 import { useShareJob } from '../share-job-context'
+import { useIsShortScreen } from '../use-is-short-screen'
 import type { LoadedSide } from '../use-source-sides'
 import { RedactionEditor } from './RedactionEditor'
 
@@ -26,10 +27,14 @@ export function RedactionStep({
   onContinue,
 }: RedactionStepProps): ReactNode {
   const { t } = useTranslation()
+  const isShortScreen = useIsShortScreen()
   const sideStates = useShareJob(job => job.sides)
   const isBackIncluded = useShareJob(job => job.isBackIncluded)
   const hasTwoSides = sideNames.length === 2
   const hasRedactions = sideStates[side.name].redactions.length > 0
+  const gestureHint = hasRedactions
+    ? t('share.redaction.adjustHint')
+    : t('share.redaction.drawHint')
 
   function getSideLabel(sideName: SideName): string {
     if (sideName === 'back' && !isBackIncluded) return t('share.redaction.excludedBackTab')
@@ -41,7 +46,7 @@ export function RedactionStep({
   return (
     <StepLayout
       title={t('share.redaction.title')}
-      subtitle={hasRedactions ? t('share.redaction.adjustHint') : t('share.redaction.drawHint')}
+      subtitle={isShortScreen ? t('share.redaction.combinedHint') : gestureHint}
       footer={<ContinueButton key={side.name} onPress={onContinue} />}
     >
       {hasTwoSides && (
@@ -57,7 +62,7 @@ export function RedactionStep({
         side={side}
         canExclude={hasTwoSides && side.name === 'back'}
       />
-      <Notice message={t('share.redaction.codeHint')} />
+      {!isShortScreen && <Notice message={t('share.redaction.codeHint')} />}
     </StepLayout>
   )
 }

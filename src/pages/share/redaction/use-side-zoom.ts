@@ -1,4 +1,5 @@
 import { useMemo } from 'react'
+import type { TapGesture } from 'react-native-gesture-handler'
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated'
 
 import { getSideSizeMm, type SideLayout } from '@/domain/document-format'
@@ -6,10 +7,14 @@ import { fitRect, type Rect, type Size } from '@/domain/geometry'
 import { createRedaction } from '@/domain/redaction'
 import { getSidePoint } from '@/domain/redaction-drag'
 import { applyViewport } from '@/domain/viewport'
-import { SCREEN_PADDING } from '@/theme/dimensions'
+import { createDoubleTapZoom } from '@/ui/double-tap-zoom'
 import { usePinchZoom } from '@/ui/use-pinch-zoom'
 
+/** The horizontal padding keeps the side clear of Android's back gesture. */
+const PADDING = { x: 24, y: 12 }
+
 export interface SideZoom extends ReturnType<typeof usePinchZoom> {
+  doubleTapGesture: TapGesture
   /** Where the side is in the view before zooming. */
   sideRect: Rect
   /** Where the side is in the view now. */
@@ -19,12 +24,12 @@ export interface SideZoom extends ReturnType<typeof usePinchZoom> {
 }
 
 function fitSideRect(layout: SideLayout, { width, height }: Size): Rect {
-  const paddedSize = { width: width - 2 * SCREEN_PADDING, height: height - 2 * SCREEN_PADDING }
+  const paddedSize = { width: width - 2 * PADDING.x, height: height - 2 * PADDING.y }
   const rect = fitRect(getSideSizeMm(layout), paddedSize)
-  return { ...rect, x: rect.x + SCREEN_PADDING, y: rect.y + SCREEN_PADDING }
+  return { ...rect, x: rect.x + PADDING.x, y: rect.y + PADDING.y }
 }
 
-/** Centres a side in a view of `viewSize`, which the user can pinch. */
+/** Centres a side in a view of `viewSize`, which the user can pinch and double-tap. */
 export function useSideZoom(layout: SideLayout, viewSize: Size): SideZoom {
   const pinchZoom = usePinchZoom(viewSize)
   const { viewport } = pinchZoom
@@ -42,5 +47,6 @@ export function useSideZoom(layout: SideLayout, viewSize: Size): SideZoom {
     return createRedaction(getSidePoint({ x: 0, y: 0 }, rect), getSidePoint(bottomRight, rect))
   }
 
-  return { ...pinchZoom, sideRect, zoomedSideRect, getVisibleArea }
+  const doubleTapGesture = createDoubleTapZoom(viewport, viewSize)
+  return { ...pinchZoom, doubleTapGesture, sideRect, zoomedSideRect, getVisibleArea }
 }
