@@ -33,6 +33,7 @@ test('share steps of a card with two sides', async ({ preview }) => {
   await dragAcrossArea(preview, CODE_LINES_AREA)
   await preview.inspectScreen('share-redaction-back')
   await preview.pressButton('Leave out')
+  await preview.expectText('The back is left out of this copy')
   await preview.inspectScreen('share-redaction-left-out')
   await preview.pressButton('Include')
 

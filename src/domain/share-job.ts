@@ -9,16 +9,21 @@ export type ExportFormat = 'image' | 'pdf'
 
 export const IMAGE_LAYOUTS = ['stacked', 'separate'] as const
 
-export interface ShareOptions {
+/** What the copy shows, apart from its redactions. */
+export interface CopyOptions {
   /** Null until the user has chosen one: a default would put a wrong purpose on the stamp. */
   purpose: SharePurpose | null
   recipientName: string
   isBackIncluded: boolean
+}
+
+/** How the copy is put into files. */
+export interface FileOptions {
   format: ExportFormat
   imageLayout: (typeof IMAGE_LAYOUTS)[number]
 }
 
-export const DEFAULT_SHARE_OPTIONS: ShareOptions = {
+export const DEFAULT_SHARE_OPTIONS: CopyOptions & FileOptions = {
   purpose: null,
   recipientName: '',
   isBackIncluded: true,

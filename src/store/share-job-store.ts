@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { SideName } from '@/domain/document-format'
 import type { Redaction } from '@/domain/redaction'
+import { type CopyOptions, DEFAULT_SHARE_OPTIONS, type FileOptions } from '@/domain/share-job'
 import type { SideRedactions } from '@/domain/side-redactions'
-import { DEFAULT_SHARE_OPTIONS, type ShareOptions } from '@/domain/share-job'
 
 interface SideState extends SideRedactions {
   /** The earlier values of `redactions`, most recent last. */
@@ -12,13 +12,14 @@ interface SideState extends SideRedactions {
 
 const INITIAL_SIDE_STATE: SideState = { redactions: [], selectedIndex: null, undoStack: [] }
 
-export interface ShareJobState extends ShareOptions {
+export interface ShareJobState extends CopyOptions, FileOptions {
   sides: Record<SideName, SideState>
   /** True once an ad has been watched to its end for this job. */
   hasPdfReward: boolean
-  /** True when the share sheet has been shown since the last change of a redaction. */
+  /** True when the share sheet has been shown since the copy last changed. */
   isShared: boolean
-  setOptions(options: Partial<ShareOptions>): void
+  setCopyOptions(options: Partial<CopyOptions>): void
+  setFileOptions(options: Partial<FileOptions>): void
   /** A change of `redactions` can be undone. A change of only `selectedIndex` cannot. */
   setSideRedactions(sideName: SideName, next: SideRedactions): void
   undoRedactionChange(sideName: SideName): void
@@ -43,7 +44,8 @@ export function createShareJobStore(): StoreApi<ShareJobState> {
     hasPdfReward: false,
     isShared: false,
 
-    setOptions: options => set(options),
+    setCopyOptions: options => set({ ...options, isShared: false }),
+    setFileOptions: options => set(options),
 
     setSideRedactions(sideName, { redactions, selectedIndex }) {
       const { sides } = get()

@@ -109,7 +109,8 @@ describe('navigation', () => {
 
   it('returns to the document when discarding is confirmed', async () => {
     await renderComposer(services)
-    await enterText('Their name', 'Ritz')
+    await selectPurpose()
+    await pressButton('Add box')
 
     await pressButton('Close')
     await pressButton('Discard')

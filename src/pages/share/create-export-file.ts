@@ -1,5 +1,6 @@
 import type { PaperSize } from '@/domain/paper-size'
 import { type ExportRequest, getExportFileName } from '@/domain/share-job'
+import type * as PdfModule from '@/imaging/pdf'
 import { createStackedJpeg, type StampedSide } from '@/imaging/stamped-side'
 import { i18n } from '@/localization/i18n'
 import type { ExportFile } from '@/store/export-store'
@@ -17,7 +18,7 @@ export async function createExportFile(
   }
 
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- evaluates pdf-lib on first use
-  const { createPdf }: typeof import('@/imaging/pdf') = require('@/imaging/pdf')
+  const { createPdf }: typeof PdfModule = require('@/imaging/pdf')
   const bytes = await createPdf(sides, { paperSize, printNote: i18n.t('share.printNote') })
   return { fileName, mimeType: 'application/pdf', bytes }
 }

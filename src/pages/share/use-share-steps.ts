@@ -16,8 +16,10 @@ interface ShareSteps {
   isConfirmingDiscard: boolean
   setStep(step: ShareStep): void
   goToNextStep(): void
-  /** On the first step it closes the composer, or asks first when there is unshared work. */
+  /** On the first step it calls `requestClose`. */
   goToPreviousStep(): void
+  /** Closes the composer, or asks first when there is unshared work. */
+  requestClose(): void
   cancelDiscard(): void
   closeComposer(): void
 }
@@ -39,11 +41,15 @@ export function useShareSteps(sideNames: readonly SideName[]): ShareSteps {
     navigation.goBack()
   }
 
+  function requestClose(): void {
+    if (shouldConfirmDiscard) setIsConfirmingDiscard(true)
+    else closeComposer()
+  }
+
   function goToPreviousStep(): void {
     const previousStep = steps[stepIndex - 1]
     if (previousStep) setStep(previousStep)
-    else if (shouldConfirmDiscard) setIsConfirmingDiscard(true)
-    else closeComposer()
+    else requestClose()
   }
 
   // iOS's back swipe would take over a box that is drawn from the left edge of the card.
@@ -64,6 +70,7 @@ export function useShareSteps(sideNames: readonly SideName[]): ShareSteps {
     setStep,
     goToNextStep: () => setStep(steps[stepIndex + 1] ?? step),
     goToPreviousStep,
+    requestClose,
     cancelDiscard: () => setIsConfirmingDiscard(false),
     closeComposer,
   }

@@ -24,9 +24,9 @@ interface FormatOptionProps {
 export function FormatOption({ format, description, badge, footer }: FormatOptionProps): ReactNode {
   const { t } = useTranslation()
   const isSelected = useShareJob(job => job.format === format)
-  const setOptions = useShareJob(job => job.setOptions)
+  const setFileOptions = useShareJob(job => job.setFileOptions)
   return (
-    <OptionCard isSelected={isSelected} onPress={() => setOptions({ format })} footer={footer}>
+    <OptionCard isSelected={isSelected} onPress={() => setFileOptions({ format })} footer={footer}>
       <View className='flex-row items-center gap-3'>
         <IconChip icon={FORMAT_ICONS[format]} />
         <View className='flex-1'>

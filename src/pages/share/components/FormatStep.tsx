@@ -21,7 +21,7 @@ import { StepLayout } from './StepLayout'
 function ImageLayoutControl(): ReactNode {
   const { t } = useTranslation()
   const imageLayout = useShareJob(job => job.imageLayout)
-  const setOptions = useShareJob(job => job.setOptions)
+  const setFileOptions = useShareJob(job => job.setFileOptions)
   return (
     <SegmentedControl
       label={t('share.format.imageLayoutLabel')}
@@ -30,7 +30,7 @@ function ImageLayoutControl(): ReactNode {
         label: t(`share.format.imageLayouts.${value}`),
       }))}
       value={imageLayout}
-      onChange={value => setOptions({ format: 'image', imageLayout: value })}
+      onChange={value => setFileOptions({ format: 'image', imageLayout: value })}
       className='mx-3.5 mb-3.5'
     />
   )

@@ -32,11 +32,11 @@ const PURPOSE_ICONS: Record<SharePurpose, IconComponent> = {
 function PurposeOption({ purpose }: { purpose: SharePurpose }): ReactNode {
   const { t } = useTranslation()
   const isSelected = useShareJob(job => job.purpose === purpose)
-  const setOptions = useShareJob(job => job.setOptions)
+  const setCopyOptions = useShareJob(job => job.setCopyOptions)
   return (
     <OptionCard
       isSelected={isSelected}
-      onPress={() => setOptions({ purpose })}
+      onPress={() => setCopyOptions({ purpose })}
       className='grow basis-2/5'
     >
       <View className='flex-row items-center justify-between pb-4'>
@@ -56,7 +56,7 @@ export function PurposeStep({ document, sideNames, onContinue }: PurposeStepProp
   const { t } = useTranslation()
   const purpose = useShareJob(job => job.purpose)
   const recipientName = useShareJob(job => job.recipientName)
-  const setOptions = useShareJob(job => job.setOptions)
+  const setCopyOptions = useShareJob(job => job.setCopyOptions)
   const canContinue = purpose !== null && sideNames.length > 0
   return (
     <FormLayout
@@ -84,7 +84,7 @@ export function PurposeStep({ document, sideNames, onContinue }: PurposeStepProp
         autoComplete='off'
         autoCorrect={false}
         returnKeyType='done'
-        onChangeText={text => setOptions({ recipientName: text })}
+        onChangeText={text => setCopyOptions({ recipientName: text })}
       />
       {purpose !== null && (
         <Notice icon={LightbulbIcon} message={t(`share.purpose.advice.${purpose}`)} />

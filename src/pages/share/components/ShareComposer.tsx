@@ -7,18 +7,17 @@ import { useToday } from '@/pages/use-today'
 import { ANIMATION_DURATIONS_MS } from '@/theme/dimensions'
 import { ConfirmSheet } from '@/ui/ConfirmSheet'
 import { Screen } from '@/ui/Screen'
-import { ScreenHeader } from '@/ui/ScreenHeader'
 
 import { RedactionStep } from '../redaction/RedactionStep'
 import { useShareJob } from '../share-job-context'
 import { type ShareStep, useShareSteps } from '../use-share-steps'
 import type { LoadedSide } from '../use-source-sides'
 import { useStampedSides } from '../use-stamped-sides'
+import { ComposerHeader } from './ComposerHeader'
 import { FormatStep } from './FormatStep'
 import { PreviewStep } from './PreviewStep'
 import { PurposeStep } from './PurposeStep'
 import { RenderFailure } from './RenderFailure'
-import { StepProgress } from './StepProgress'
 
 const STEP_NUMBERS: Record<ShareStep, number> = {
   purpose: 1,
@@ -86,12 +85,12 @@ export function ShareComposer({ document, sides }: ShareComposerProps): ReactNod
 
   return (
     <Screen>
-      {step === 'purpose' ? (
-        <ScreenHeader title={t('share.title')} onClose={steps.goToPreviousStep} />
-      ) : (
-        <ScreenHeader title={t('share.title')} onBack={steps.goToPreviousStep} />
-      )}
-      <StepProgress stepNumber={STEP_NUMBERS[step]} stepCount={STEP_NUMBERS.format} />
+      <ComposerHeader
+        stepNumber={STEP_NUMBERS[step]}
+        stepCount={STEP_NUMBERS.format}
+        onBack={steps.goToPreviousStep}
+        onClose={steps.requestClose}
+      />
       <Animated.View key={STEP_NUMBERS[step]} entering={STEP_ANIMATION} style={{ flex: 1 }}>
         {renderStep()}
       </Animated.View>

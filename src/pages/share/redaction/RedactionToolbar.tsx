@@ -32,7 +32,7 @@ export function RedactionToolbar({
   const { redactions, selectedIndex, undoStack } = useShareJob(job => job.sides[sideName])
   const setSideRedactions = useShareJob(job => job.setSideRedactions)
   const undoRedactionChange = useShareJob(job => job.undoRedactionChange)
-  const setOptions = useShareJob(job => job.setOptions)
+  const setCopyOptions = useShareJob(job => job.setCopyOptions)
   return (
     <View className='flex-row'>
       <ToolButton
@@ -59,7 +59,7 @@ export function RedactionToolbar({
         <ToolButton
           icon={isExcluded ? EyeIcon : EyeSlashIcon}
           label={isExcluded ? t('share.redaction.includeBack') : t('share.redaction.excludeBack')}
-          onPress={() => setOptions({ isBackIncluded: isExcluded })}
+          onPress={() => setCopyOptions({ isBackIncluded: isExcluded })}
         />
       )}
     </View>
