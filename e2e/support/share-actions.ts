@@ -22,7 +22,7 @@ export async function selectPurpose(preview: PreviewPage, purpose = 'Hotel') {
 }
 
 /** Converts `point` from fractions of the edited side to page coordinates, at the current zoom. */
-export async function getPagePoint(preview: PreviewPage, point: Point) {
+async function getPagePoint(preview: PreviewPage, point: Point) {
   const sideImage = preview.app.getByRole('img', { name: /^(Front|Back) side$/ })
   const { x, y, width, height } = (await sideImage.boundingBox())!
   return { x: x + point.x * width, y: y + point.y * height }
