@@ -8,6 +8,7 @@ const EXPECTED_USAGE_KEYS = [
   'NSCameraUsageDescription', // Scanner
   'NSFaceIDUsageDescription', // App lock
   'NSLocalNetworkUsageDescription', // Debug builds only: a build phase removes it from releases
+  'NSPhotoLibraryAddUsageDescription', // Save Image in the share sheet
   'NSPhotoLibraryUsageDescription', // The App Store requires it, as the picker links PhotoKit
 ]
 
