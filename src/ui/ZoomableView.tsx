@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import Animated, { withTiming } from 'react-native-reanimated'
+import Animated from 'react-native-reanimated'
 
 import type { Size } from '@/domain/geometry'
-import { INITIAL_VIEWPORT, panViewport, zoomViewport } from '@/domain/viewport'
-import { ANIMATION_DURATIONS_MS } from '@/theme/dimensions'
+import { panViewport } from '@/domain/viewport'
 
+import { createDoubleTapZoom } from './double-tap-zoom'
 import { usePinchZoom } from './use-pinch-zoom'
-
-const DOUBLE_TAP_SCALE = 2.5
 
 interface ZoomableViewProps {
   size: Size
@@ -26,13 +24,7 @@ export function ZoomableView({ size, children }: ZoomableViewProps): ReactNode {
       viewport.set(panViewport(viewport.get(), { x: changeX, y: changeY }, size))
     })
 
-  const doubleTapGesture = Gesture.Tap()
-    .numberOfTaps(2)
-    .onEnd(({ x, y }) => {
-      const zoomedIn = zoomViewport(INITIAL_VIEWPORT, DOUBLE_TAP_SCALE, { x, y }, size)
-      const target = viewport.get().scale > 1 ? INITIAL_VIEWPORT : zoomedIn
-      viewport.set(withTiming({ ...target }, { duration: ANIMATION_DURATIONS_MS.medium }))
-    })
+  const doubleTapGesture = createDoubleTapZoom(viewport, size)
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, panGesture, doubleTapGesture)}>
