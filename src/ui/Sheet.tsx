@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal'
 import { useNavigation } from '@react-navigation/native'
-import { type ReactNode, use, useEffect, useState } from 'react'
+import { type ReactNode, use, useEffect, useId, useState } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 
 import { ANIMATION_DURATIONS_MS } from '@/theme/dimensions'
@@ -31,6 +31,7 @@ function useIsMounted(isOpen: boolean): boolean {
 export function Sheet(props: SheetProps): ReactNode {
   const { isOpen, onClose, title } = props
   const navigation = useNavigation()
+  const key = useId()
   const scheme = useThemeScheme()
   const registerOpenSheet = use(RegisterOpenSheetContext)
   const isMounted = useIsMounted(isOpen)
@@ -51,6 +52,8 @@ export function Sheet(props: SheetProps): ReactNode {
   return (
     <Portal>
       <View
+        // The portal host renders its children as an array without keys.
+        key={key}
         role='dialog'
         aria-label={title}
         aria-hidden={!isOpen}
