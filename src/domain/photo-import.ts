@@ -3,11 +3,12 @@ import type { Size } from './geometry'
 export const MAX_PHOTO_MEGAPIXELS = 250
 export const MAX_PHOTO_MEGABYTES = 100
 
+const MIN_PHOTO_SIDE_PX = 64
 const MILLION = 1_000_000
 
 /** `unavailable`: the system could not provide the file, as with a cloud photo when offline. */
 export type ImportFailure =
-  'tooManyPixels' | 'fileTooLarge' | 'truncated' | 'unreadable' | 'unavailable'
+  'tooFewPixels' | 'tooManyPixels' | 'fileTooLarge' | 'truncated' | 'unreadable' | 'unavailable'
 
 export class PhotoImportError extends Error {
   override name = 'PhotoImportError'
@@ -32,5 +33,13 @@ export function assertPhotoWithinLimits({
   if (byteLength > MAX_PHOTO_MEGABYTES * MILLION) {
     const message = `byteLength ${byteLength} exceeds ${MAX_PHOTO_MEGABYTES} MB`
     throw new PhotoImportError('fileTooLarge', message)
+  }
+}
+
+/** Rejects an image in which no outline can be placed, such as an icon or a thin strip. */
+export function assertCroppableSize({ width, height }: Size): void {
+  if (Math.min(width, height) < MIN_PHOTO_SIDE_PX) {
+    const message = `size ${width}x${height} has a side below ${MIN_PHOTO_SIDE_PX} px`
+    throw new PhotoImportError('tooFewPixels', message)
   }
 }

@@ -5,6 +5,7 @@ import {
   createJpegWithDeclaredSize,
   createTextFile,
   createTruncatedJpeg,
+  openSpecimenPhoto,
 } from '@test/photo-fixtures'
 import { renderApp } from '@test/render-app'
 import { pressButton } from '@test/user-actions'
@@ -24,6 +25,7 @@ describe('a failed import', () => {
     ['a text file', 'Couldn’t open this file', createTextFile],
     ['an empty file', 'Couldn’t open this file', () => new Uint8Array()],
     ['a truncated JPEG', 'This photo is incomplete', createTruncatedJpeg],
+    ['an icon', 'This photo is too small', () => openSpecimenPhoto().resize(32).toBuffer()],
     ['300 MP', 'This photo is too large', () => createJpegWithDeclaredSize(20_000, 15_000)],
     ['101 MB', 'This file is too large', () => new Uint8Array(101_000_000)],
   ])('of %s shows "%s"', async (_, expectedTitle, createFile) => {

@@ -1,3 +1,4 @@
+import { ArrowsInIcon } from 'phosphor-react-native/src/icons/ArrowsIn'
 import { ArrowsOutIcon } from 'phosphor-react-native/src/icons/ArrowsOut'
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash'
 import { ImageBrokenIcon } from 'phosphor-react-native/src/icons/ImageBroken'
@@ -21,6 +22,7 @@ import { StateMessage } from '@/ui/StateMessage'
 import type { StepProps } from './step-props'
 
 const ICONS: Record<ImportFailure, IconComponent> = {
+  tooFewPixels: ArrowsInIcon,
   tooManyPixels: ArrowsOutIcon,
   fileTooLarge: ArrowsOutIcon,
   truncated: ImageBrokenIcon,

@@ -14,6 +14,8 @@ import { BYTES_PER_PIXEL } from './skia-image'
 
 /** Perspective makes two cards of equal size differ by up to this factor in one photo. */
 const MAX_SIZE_RATIO = 1.35
+/** Only a card this close in size may replace the detector's own result. */
+const MAX_PAIR_SIZE_RATIO = 1.15
 
 function measureSides([topLeft, topRight, , bottomLeft]: Quad): {
   longPx: number
@@ -66,6 +68,11 @@ function copyRegion(image: RgbaImage, { x, y, width, height }: Rect): RgbaImage 
   return { width, height, pixels }
 }
 
+/** The detector takes an image with a card's proportions and no outline for a cropped scan. */
+function isWholeRegion(quad: Quad, { width, height }: Size): boolean {
+  return quad.every(({ x, y }) => (x <= 0 || x >= width) && (y <= 0 || y >= height))
+}
+
 /** Returns a card of about the size of `firstQuad` elsewhere in `photo`, or null. */
 export async function detectSecondCard(
   scanner: CardScanner,
@@ -76,8 +83,30 @@ export async function detectSecondCard(
   for (const region of getSurroundingRegions(firstQuad, photo)) {
     if (Math.min(region.width, region.height) < minRegionSizePx) continue
     const crop = await scanner.detectQuad(copyRegion(photo, region))
-    if (!crop || getSizeRatio(crop.quad, firstQuad) > MAX_SIZE_RATIO) continue
+    if (!crop || isWholeRegion(crop.quad, region)) continue
+    if (getSizeRatio(crop.quad, firstQuad) > MAX_SIZE_RATIO) continue
     return { ...crop, quad: mapQuad(crop.quad, corner => addPoints(corner, region)) }
   }
   return null
+}
+
+/** Returns a value that grows from the top left of the photo to its bottom right. */
+function getReadingOrder(quad: Quad): number {
+  return quad.reduce((sum, { x, y }) => sum + x + y, 0)
+}
+
+/** Detects the document. Of two equal cards, the upper or left one is taken as the front. */
+export async function detectSideCrop(
+  scanner: CardScanner,
+  photo: RgbaImage,
+  side: SideName,
+): Promise<DocumentCrop | null> {
+  const crop = await scanner.detectQuad(photo)
+  if (crop?.format !== 'ID1') return crop
+  const secondCrop = await detectSecondCard(scanner, photo, crop.quad)
+  if (secondCrop?.format !== 'ID1') return crop
+  if (getSizeRatio(crop.quad, secondCrop.quad) > MAX_PAIR_SIZE_RATIO) return crop
+
+  const cropSide = getReadingOrder(crop.quad) < getReadingOrder(secondCrop.quad) ? 'front' : 'back'
+  return cropSide === side ? crop : secondCrop
 }
