@@ -22,7 +22,7 @@ export function DetailRow({ label, value, hint, icon }: DetailRowProps): ReactNo
           </Text>
         )}
       </View>
-      <Text variant='label' className='flex-1 text-right'>
+      <Text variant='label' className='min-w-0 flex-1 text-right'>
         {value}
       </Text>
       {icon && <Icon icon={icon} color='primary' size={20} />}

@@ -70,7 +70,7 @@ export function ExpiringNext({ documents, today, onOpen }: ExpiringNextProps): R
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps='handled'
         className='-mx-4'
-        contentContainerClassName='grow gap-2.5 px-4'
+        contentContainerClassName='grow gap-2 px-4'
       >
         {documents.map(document => (
           <ExpiryTile key={document.id} document={document} today={today} onOpen={onOpen} />
