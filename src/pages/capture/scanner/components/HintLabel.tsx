@@ -58,7 +58,10 @@ export function HintLabel(): ReactNode {
   }, [hint, text])
 
   return (
-    <View className='min-h-12 max-w-full flex-row items-center gap-2.5 rounded-card bg-background/90 py-2 pl-3.5 pr-5'>
+    <View
+      pointerEvents='none'
+      className='min-h-12 max-w-full flex-row items-center gap-2.5 rounded-card border border-white/10 bg-background/90 py-2 pl-3.5 pr-5'
+    >
       {SYMBOLS[hint]}
       <Text variant='label' maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className='shrink'>
         {text}
