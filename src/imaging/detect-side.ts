@@ -1,4 +1,4 @@
-import type { DocumentCrop } from '@/domain/document-format'
+import type { DocumentCrop, SideName } from '@/domain/document-format'
 import {
   clampNumber,
   getDistance,
