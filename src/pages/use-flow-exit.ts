@@ -12,8 +12,10 @@ interface FlowExitOptions {
 
 interface FlowExit {
   isConfirmingDiscard: boolean
-  /** Goes back one step. On the first step it closes the screen, or asks about unsaved work. */
+  /** Goes back one step. On the first step it calls `requestClose`. */
   goBack(): void
+  /** Closes the screen, or asks first when there is unsaved work. */
+  requestClose(): void
   cancelDiscard(): void
   /** Closes the screen without asking. */
   closeScreen(): void
@@ -42,10 +44,14 @@ export function useFlowExit({
     exitFlow(() => navigation.goBack())
   }
 
+  function requestClose(): void {
+    if (hasUnsavedWork) setIsConfirmingDiscard(true)
+    else closeScreen()
+  }
+
   function goBack(): void {
     if (hasEarlierStep) onStepBack()
-    else if (hasUnsavedWork) setIsConfirmingDiscard(true)
-    else closeScreen()
+    else requestClose()
   }
 
   useBackButton(isFocused, goBack)
@@ -55,5 +61,5 @@ export function useFlowExit({
   })
 
   const cancelDiscard = (): void => setIsConfirmingDiscard(false)
-  return { isConfirmingDiscard, goBack, cancelDiscard, closeScreen, exitFlow }
+  return { isConfirmingDiscard, goBack, requestClose, cancelDiscard, closeScreen, exitFlow }
 }
