@@ -40,7 +40,7 @@ function readPrimary(profile: Uint8Array, tagSignature: string): Vector3 | null 
   return null
 }
 
-function multiplyVectors(first: Vector3, second: Vector3): number {
+function getDotProduct(first: Vector3, second: Vector3): number {
   return first[0] * second[0] + first[1] * second[1] + first[2] * second[2]
 }
 
@@ -49,9 +49,9 @@ function readGamutMatrix(profile: Uint8Array): GamutMatrix | null {
   const [red, green, blue] = ['rXYZ', 'gXYZ', 'bXYZ'].map(tag => readPrimary(profile, tag))
   if (!red || !green || !blue) return null
   const matrix: GamutMatrix = XYZ_TO_SRGB_ROWS.map(row => [
-    multiplyVectors(row, red),
-    multiplyVectors(row, green),
-    multiplyVectors(row, blue),
+    getDotProduct(row, red),
+    getDotProduct(row, green),
+    getDotProduct(row, blue),
   ])
   const isIdentity = matrix.every((row, rowIndex) =>
     row.every((value, index) => Math.abs(value - Number(index === rowIndex)) < IDENTITY_TOLERANCE),
