@@ -1,3 +1,4 @@
+import { importCard } from '../support/capture-actions'
 import { test } from '../support/fixtures'
 
 test('document view and its sheets', async ({ preview }) => {
@@ -68,4 +69,14 @@ test('details form', async ({ preview }) => {
 
   await preview.pressButton('Go back')
   await preview.inspectScreen('form-discard')
+})
+
+test('first save', async ({ preview }) => {
+  await preview.installApp('empty')
+  await importCard(preview)
+  await preview.inspectScreen('form-new')
+
+  await preview.pressButton('Save')
+  await preview.expectText('Saved on this phone only')
+  await preview.inspectScreen('document-first-save')
 })
