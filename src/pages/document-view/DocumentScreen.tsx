@@ -48,12 +48,7 @@ function DocumentView({ document }: { document: WalletDocument }): ReactNode {
   }
 
   function getSheetProps(name: SheetName): DocumentSheetProps {
-    return {
-      document,
-      isOpen: name === openSheetName,
-      // A closing sheet must not close the one that replaces it.
-      onClose: () => setOpenSheetName(currentName => (currentName === name ? null : currentName)),
-    }
+    return { document, isOpen: name === openSheetName, onClose: () => setOpenSheetName(null) }
   }
 
   const actionsButton = (
