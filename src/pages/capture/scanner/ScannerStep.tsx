@@ -9,9 +9,9 @@ import { createScannerStore } from '@/store/scanner-store'
 import { LiveScanner } from './components/LiveScanner'
 import { ScannerFooter } from './components/ScannerFooter'
 import { ScannerMessage } from './components/ScannerMessage'
+import type { CapturedPhoto } from './process-photo'
 import { ScannerContext } from './scanner-context'
 import { useCameraAccess } from './use-camera-access'
-import type { CapturedPhoto } from './process-photo'
 
 interface ScannerStepProps {
   side: SideName

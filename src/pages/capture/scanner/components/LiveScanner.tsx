@@ -12,8 +12,8 @@ import { IconButton } from '@/ui/IconButton'
 import { ScreenHeader } from '@/ui/ScreenHeader'
 import { useLayoutSize } from '@/ui/use-layout-size'
 
-import { useScannerState, useScannerStore } from '../scanner-context'
 import type { CapturedPhoto } from '../process-photo'
+import { useScannerState, useScannerStore } from '../scanner-context'
 import { Viewfinder } from './Viewfinder'
 
 const SCRIM_HEIGHT_PT = 120
