@@ -80,7 +80,7 @@ export function ShareComposer({ document, sides }: ShareComposerProps): ReactNod
       )
     }
     const copy = { documentId: document.id, purpose, stampDate, stampedSides }
-    return <FormatStep copy={copy} onDone={steps.closeComposer} />
+    return <FormatStep copy={copy} onDone={steps.closeScreen} />
   }
 
   return (
@@ -88,7 +88,7 @@ export function ShareComposer({ document, sides }: ShareComposerProps): ReactNod
       <ComposerHeader
         stepNumber={STEP_NUMBERS[step]}
         stepCount={STEP_NUMBERS.format}
-        onBack={steps.goToPreviousStep}
+        onBack={steps.goBack}
         onClose={steps.requestClose}
       />
       <Animated.View key={STEP_NUMBERS[step]} entering={STEP_ANIMATION} style={{ flex: 1 }}>
@@ -100,7 +100,7 @@ export function ShareComposer({ document, sides }: ShareComposerProps): ReactNod
         message={t('share.discard.message')}
         confirmLabel={t('share.discard.confirm')}
         cancelLabel={t('share.discard.cancel')}
-        onConfirm={steps.closeComposer}
+        onConfirm={steps.closeScreen}
         onCancel={steps.cancelDiscard}
       />
     </Screen>
