@@ -12,7 +12,7 @@ const HEIF_ALPHA_SIGNATURES = ['hevc:2015:auxid:1', 'auxiliary:alpha']
 
 type ReadBytes = (offset: number, byteCount: number) => Uint8Array
 
-export interface ImageFileInfo {
+interface ImageFileInfo {
   encoding: 'jpeg' | 'png' | 'other'
   canHaveAlpha: boolean
   /** Detected for JPEG and PNG, whose decoders return a partial image without an error. */

@@ -3,7 +3,7 @@ const MARKER_BYTE_LENGTH = 2
 /** The marker and the length field. */
 export const SEGMENT_HEADER_BYTE_LENGTH = 4
 
-export interface JpegSegment {
+interface JpegSegment {
   marker: number
   startOffset: number
   endOffset: number
