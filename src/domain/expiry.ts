@@ -6,7 +6,7 @@ const EXPIRY_WARNING_DAYS = 60
 /** Below this count of a unit, the next smaller unit is more informative. */
 const MIN_UNIT_COUNT = 2
 
-export type ExpiryStatus = 'none' | 'valid' | 'expiring' | 'expired'
+type ExpiryStatus = 'none' | 'valid' | 'expiring' | 'expired'
 
 interface Duration {
   unit: 'days' | 'months' | 'years'
