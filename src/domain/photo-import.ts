@@ -2,13 +2,21 @@ import type { Size } from './geometry'
 
 export const MAX_PHOTO_MEGAPIXELS = 250
 export const MAX_PHOTO_MEGABYTES = 100
+/** A bitmap of this size takes 100 MB. */
+export const MAX_FULL_DECODE_MEGAPIXELS = 25
 
 const MIN_PHOTO_SIDE_PX = 64
 const MILLION = 1_000_000
 
 /** `unavailable`: the system could not provide the file, as with a cloud photo when offline. */
 export type ImportFailure =
-  'tooFewPixels' | 'tooManyPixels' | 'fileTooLarge' | 'truncated' | 'unreadable' | 'unavailable'
+  | 'tooFewPixels'
+  | 'tooManyPixels'
+  | 'tooManyPixelsForType'
+  | 'fileTooLarge'
+  | 'truncated'
+  | 'unreadable'
+  | 'unavailable'
 
 export class PhotoImportError extends Error {
   override name = 'PhotoImportError'
@@ -33,6 +41,14 @@ export function assertPhotoWithinLimits({
   if (byteLength > MAX_PHOTO_MEGABYTES * MILLION) {
     const message = `byteLength ${byteLength} exceeds ${MAX_PHOTO_MEGABYTES} MB`
     throw new PhotoImportError('fileTooLarge', message)
+  }
+}
+
+/** For a file type that the system cannot reduce while it decodes. */
+export function assertDecodableAtFullSize({ width, height }: Size): void {
+  if (width * height > MAX_FULL_DECODE_MEGAPIXELS * MILLION) {
+    const message = `size ${width}x${height} exceeds ${MAX_FULL_DECODE_MEGAPIXELS} megapixels`
+    throw new PhotoImportError('tooManyPixelsForType', message)
   }
 }
 

@@ -1,7 +1,9 @@
 import { File } from 'expo-file-system'
 import { Image } from 'expo-image'
 import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from 'expo-image-manipulator'
+import { Platform } from 'react-native'
 
+import { assertDecodableAtFullSize } from '@/domain/photo-import'
 import type { PhotoConversion, PickedPhoto } from '@/services/photo-picker'
 
 const SAVE_OPTIONS = {
@@ -35,10 +37,11 @@ async function convertAtBoundedSize(
   }
 }
 
-function convertAtFullSize(
+async function convertAtFullSize(
   { uri, width, height }: PickedPhoto,
   { encoding, maxSizePx }: PhotoConversion,
 ): Promise<Uint8Array> {
+  assertDecodableAtFullSize({ width, height })
   const context = ImageManipulator.manipulate(uri)
   if (Math.max(width, height) > maxSizePx) {
     context.resize(width > height ? { width: maxSizePx } : { height: maxSizePx })
@@ -47,7 +50,7 @@ function convertAtFullSize(
 }
 
 export function convertPhoto(photo: PickedPhoto, conversion: PhotoConversion): Promise<Uint8Array> {
-  return ANIMATION_MIME_TYPES.has(photo.mimeType)
+  return Platform.OS === 'android' && ANIMATION_MIME_TYPES.has(photo.mimeType)
     ? convertAtFullSize(photo, conversion)
     : convertAtBoundedSize(photo, conversion)
 }

@@ -9,6 +9,7 @@ import { AccessibilityInfo } from 'react-native'
 import type { SideName } from '@/domain/document-format'
 import {
   type ImportFailure,
+  MAX_FULL_DECODE_MEGAPIXELS,
   MAX_PHOTO_MEGABYTES,
   MAX_PHOTO_MEGAPIXELS,
 } from '@/domain/photo-import'
@@ -24,13 +25,18 @@ import type { StepProps } from './step-props'
 const ICONS: Record<ImportFailure, IconComponent> = {
   tooFewPixels: ArrowsInIcon,
   tooManyPixels: ArrowsOutIcon,
+  tooManyPixelsForType: ArrowsOutIcon,
   fileTooLarge: ArrowsOutIcon,
   truncated: ImageBrokenIcon,
   unreadable: ImageBrokenIcon,
   unavailable: CloudSlashIcon,
 }
 
-const LIMITS = { maxMegapixels: MAX_PHOTO_MEGAPIXELS, maxMegabytes: MAX_PHOTO_MEGABYTES }
+const LIMITS = {
+  maxMegapixels: MAX_PHOTO_MEGAPIXELS,
+  maxTypeMegapixels: MAX_FULL_DECODE_MEGAPIXELS,
+  maxMegabytes: MAX_PHOTO_MEGABYTES,
+}
 
 interface ImportErrorStepProps extends StepProps {
   side: SideName
