@@ -1,7 +1,7 @@
 import type { SideName } from '@/domain/document-format'
 import { assertCroppableSize, PhotoImportError } from '@/domain/photo-import'
 import { decodePickedPhoto } from '@/imaging/decode-picked-photo'
-import { detectSecondCard, detectSideCrop } from '@/imaging/detect-side'
+import { detectSecondCard } from '@/imaging/detect-second-card'
 import type { PickedPhoto } from '@/services/photo-picker'
 import type { Services } from '@/services/services'
 
@@ -31,14 +31,13 @@ function rejectAsUnavailable(error: unknown): never {
 /** Shows the picker, unless `pendingPhoto` is given. Returns null when the user cancels. */
 async function loadPickedPhoto(
   { cardScanner, photoPicker }: CaptureServices,
-  side: SideName,
   pendingPhoto?: PickedPhoto,
 ): Promise<SidePhoto | null> {
   const pickedPhoto = pendingPhoto ?? (await photoPicker.pickPhoto().catch(rejectAsUnavailable))
   if (!pickedPhoto) return null
   const photo = await decodePickedPhoto(photoPicker, pickedPhoto)
   assertCroppableSize(photo)
-  return { source: 'import', photo, detectedCrop: await detectSideCrop(cardScanner, photo, side) }
+  return { source: 'import', photo, detectedCrop: await cardScanner.detectQuad(photo) }
 }
 
 /** Returns the front's photo for the back. Its detected crop is never the front's own card. */
@@ -87,7 +86,7 @@ export function createImportActions(
 
   return {
     importPhoto: (side, pendingPhoto) =>
-      runImport(side, () => loadPickedPhoto(services, side, pendingPhoto)),
+      runImport(side, () => loadPickedPhoto(services, pendingPhoto)),
     reuseFrontPhoto: () => runImport('back', () => loadFrontPhoto(services, get().sides.front)),
     clearPhotoCache,
   }

@@ -101,6 +101,14 @@ describe('importing a document', () => {
     expect(await readSideMetadata(back)).toMatchObject({ width: 1476, height: 1039 })
   })
 
+  it('runs the detector once for the front', async () => {
+    const detectQuad = jest.spyOn(services.cardScanner, 'detectQuad')
+
+    await importCard(services)
+
+    expect(detectQuad).toHaveBeenCalledTimes(1)
+  })
+
   it('holds no file of the photo before Save', async () => {
     await importCard(services)
 

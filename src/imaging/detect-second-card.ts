@@ -14,8 +14,6 @@ import { BYTES_PER_PIXEL } from './skia-image'
 
 /** Perspective makes two cards of equal size differ by up to this factor in one photo. */
 const MAX_SIZE_RATIO = 1.35
-/** Only a card this close in size may replace the detector's own result. */
-const MAX_PAIR_SIZE_RATIO = 1.15
 
 function measureSides([topLeft, topRight, , bottomLeft]: Quad): {
   longPx: number
@@ -88,25 +86,4 @@ export async function detectSecondCard(
     return { ...crop, quad: mapQuad(crop.quad, corner => addPoints(corner, region)) }
   }
   return null
-}
-
-/** Returns a value that grows from the top left of the photo to its bottom right. */
-function getReadingOrder(quad: Quad): number {
-  return quad.reduce((sum, { x, y }) => sum + x + y, 0)
-}
-
-/** Detects the document. Of two equal cards, the upper or left one is taken as the front. */
-export async function detectSideCrop(
-  scanner: CardScanner,
-  photo: RgbaImage,
-  side: SideName,
-): Promise<DocumentCrop | null> {
-  const crop = await scanner.detectQuad(photo)
-  if (crop?.format !== 'ID1') return crop
-  const secondCrop = await detectSecondCard(scanner, photo, crop.quad)
-  if (secondCrop?.format !== 'ID1') return crop
-  if (getSizeRatio(crop.quad, secondCrop.quad) > MAX_PAIR_SIZE_RATIO) return crop
-
-  const cropSide = getReadingOrder(crop.quad) < getReadingOrder(secondCrop.quad) ? 'front' : 'back'
-  return cropSide === side ? crop : secondCrop
 }
