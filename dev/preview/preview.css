@@ -16,7 +16,7 @@
   flex: none;
   overflow: clip;
   isolation: isolate;
-  background: #f5f7fa;
+  background: #11151c;
 }
 .phone-app {
   position: absolute;
@@ -53,7 +53,6 @@
   height: 5px;
   margin: auto;
   border-radius: 3px;
-  background: currentColor;
 }
 
 @media (min-width: 760px) {

@@ -46,6 +46,7 @@ export class PreviewPage {
   async setControl(label: string, value: string | boolean) {
     const control = this.panel.getByLabel(label, { exact: true })
     await this.page.locator('.panel-toggle').click()
+    await control.evaluate(element => element.closest('details')?.setAttribute('open', ''))
     await (typeof value === 'boolean' ? control.setChecked(value) : control.selectOption(value))
     await this.page.locator('.panel-toggle').click()
   }

@@ -19,7 +19,7 @@ export function StorageControls({
   }
 
   return (
-    <ControlSection title='Storage'>
+    <ControlSection title='Storage' isInitiallyOpen>
       <button onClick={() => reinstallApp('empty')}>Fresh install</button>
       <button onClick={() => reinstallApp('small')}>Sample wallet</button>
       <button onClick={() => reinstallApp('large')}>Larger sample wallet</button>

@@ -3,13 +3,15 @@ import { type StoreApi, useStore } from 'zustand'
 
 export function ControlSection({
   title,
+  isInitiallyOpen = false,
   children,
 }: {
   title: string
+  isInitiallyOpen?: boolean
   children: ReactNode
 }): ReactNode {
   return (
-    <details open>
+    <details name='controls' open={isInitiallyOpen}>
       <summary>{title}</summary>
       <div className='panel-controls'>{children}</div>
     </details>
