@@ -19,7 +19,7 @@ export function createDetailsFixture(overrides: Partial<DocumentDetails> = {}): 
   }
 }
 
-export function createSideFixture(name: SpecimenName) {
+function createSideFixture(name: SpecimenName) {
   return { jpegBytes: readSpecimenSide(name), orientation: SPECIMENS[name].layout.orientation }
 }
 

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react'
 
+import { loadDocuments } from '@/store/document-repository'
+
 import { reinstallApp, restartApp } from '../phone-state'
 import type { ServicesProps } from '../services-props'
 import { CheckboxControl, ControlSection } from './controls'
@@ -11,6 +13,15 @@ export function StorageControls({
     for (const fileName of imageFiles.listFileNames())
       imageFiles.writeFile(fileName, new Uint8Array(16))
     void restartApp()
+  }
+
+  async function truncateBackImages(): Promise<void> {
+    for (const { back } of loadDocuments({ imageFiles, keyValueStorage }).documents) {
+      if (!back) continue
+      const bytes = await imageFiles.readFile(back.fileName)
+      imageFiles.writeFile(back.fileName, bytes.slice(0, bytes.length / 2))
+    }
+    await restartApp()
   }
 
   function addUnreadableRecord(): void {
@@ -25,6 +36,7 @@ export function StorageControls({
       <button onClick={() => reinstallApp('large')}>Larger sample wallet</button>
       <button onClick={() => reinstallApp('longest')}>Wallet with the longest values</button>
       <button onClick={corruptImages}>Corrupt the image files</button>
+      <button onClick={truncateBackImages}>Truncate the back images</button>
       <button onClick={addUnreadableRecord}>Add an unreadable record</button>
       <CheckboxControl label='Disk full' state={imageFiles.state} field='isDiskFull' />
       <CheckboxControl
