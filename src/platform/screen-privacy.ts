@@ -17,8 +17,11 @@ function setAppSwitcherBlur(isEnabled: boolean): Promise<void> {
 }
 
 /** Android blanks the app switcher through FLAG_SECURE, which also blocks screenshots. */
-function setSecureWindowFlag(isEnabled: boolean): Promise<void> {
-  return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync()
+async function setSecureWindowFlag(isEnabled: boolean): Promise<void> {
+  // The library ignores a repeated `preventScreenCaptureAsync`, although a recreated activity has
+  // a new window without the flag.
+  await allowScreenCaptureAsync()
+  if (isEnabled) await preventScreenCaptureAsync()
 }
 
 export function createDeviceScreenPrivacy(): ScreenPrivacy {
