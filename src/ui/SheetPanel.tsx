@@ -1,13 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
-import { type ReactNode, useEffect, useRef } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, View } from 'react-native'
-import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
+import { type ReactNode, type RefObject, useEffect, useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Easing, useSharedValue } from 'react-native-reanimated'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { ANIMATION_DURATIONS_MS, RADII } from '@/theme/dimensions'
 import { usePalette } from '@/theme/ThemeScope'
 
+import { DoubleTapGuard } from './DoubleTapGuard'
+import { SheetBackdrop } from './SheetBackdrop'
 import { Text } from './Text'
 import { useBottomPadding } from './use-bottom-padding'
 
@@ -30,23 +31,12 @@ export interface SheetProps {
   children: ReactNode
 }
 
-/** The visible part of `Sheet`: the backdrop and the draggable panel. */
-export function SheetPanel({
-  isOpen,
-  onClose,
-  title,
-  isFullHeight = false,
-  children,
-}: SheetProps): ReactNode {
-  const { t } = useTranslation()
-  const palette = usePalette()
-  const topInset = useSafeAreaInsets().top + MARGIN
-  const bottomInset = useBottomPadding() - FOOTER_OVERLAP
-  const maxHeight = useSafeAreaFrame().height - topInset - bottomInset
+/** Makes the library's imperative sheet follow `isOpen`. */
+function useControlledSheet(
+  isOpen: boolean,
+  onClose: () => void,
+): { sheetRef: RefObject<BottomSheet | null>; handleClosed(): void } {
   const sheetRef = useRef<BottomSheet>(null)
-  const snapIndex = useSharedValue(-1)
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: snapIndex.get() + 1 }))
-
   const isOpenRef = useRef(isOpen)
 
   useEffect(() => {
@@ -60,6 +50,24 @@ export function SheetPanel({
     if (isOpenRef.current) onClose()
   }
 
+  return { sheetRef, handleClosed }
+}
+
+/** The visible part of `Sheet`: the backdrop and the draggable panel. */
+export function SheetPanel({
+  isOpen,
+  onClose,
+  title,
+  isFullHeight = false,
+  children,
+}: SheetProps): ReactNode {
+  const palette = usePalette()
+  const topInset = useSafeAreaInsets().top + MARGIN
+  const bottomInset = useBottomPadding() - FOOTER_OVERLAP
+  const screenHeight = useSafeAreaFrame().height
+  const { sheetRef, handleClosed } = useControlledSheet(isOpen, onClose)
+  const snapIndex = useSharedValue(-1)
+
   const heading = (
     <Text role='heading' variant='title' className='pb-2'>
       {title}
@@ -67,14 +75,7 @@ export function SheetPanel({
   )
   return (
     <>
-      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-        <Pressable
-          role='button'
-          aria-label={t('common.close')}
-          onPress={() => onClose()}
-          className='flex-1 bg-black/50'
-        />
-      </Animated.View>
+      <SheetBackdrop snapIndex={snapIndex} onPress={onClose} />
       <BottomSheet
         ref={sheetRef}
         detached
@@ -90,7 +91,7 @@ export function SheetPanel({
         enableDynamicSizing={!isFullHeight}
         enableContentPanningGesture={!isFullHeight}
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-        maxDynamicContentSize={maxHeight}
+        maxDynamicContentSize={screenHeight - topInset - bottomInset}
         topInset={topInset}
         bottomInset={bottomInset}
         onClose={handleClosed}
@@ -110,6 +111,7 @@ export function SheetPanel({
           </BottomSheetScrollView>
         )}
       </BottomSheet>
+      {isOpen && <DoubleTapGuard height={screenHeight} />}
     </>
   )
 }
