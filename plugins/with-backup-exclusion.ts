@@ -13,7 +13,7 @@ import {
 
 import privateDirectory from '../src/platform/private-directory.json'
 
-// expo-notifications keeps scheduled reminders, which contain document titles, in "sharedpref".
+// expo-notifications keeps scheduled reminders, which reveal expiry dates, in "sharedpref".
 const ANDROID_EXCLUSIONS = `
     <exclude domain="file" path="${privateDirectory.name}" />
     <exclude domain="sharedpref" path="." />`
