@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { DoubleTapGuard } from '@/pages/components/DoubleTapGuard'
 import { useFlowExit } from '@/pages/use-flow-exit'
 import type { RootScreenProps } from '@/route-types'
 import { getConfirmedSide } from '@/store/confirmed-side'
@@ -8,7 +9,6 @@ import { useDocument } from '@/store/stores-context'
 import { ThemeScope } from '@/theme/ThemeScope'
 import { ConfirmSheet } from '@/ui/ConfirmSheet'
 
-import { DoubleTapGuard } from './components/DoubleTapGuard'
 import { DetailsStep } from './steps/DetailsStep'
 import { SideStep } from './steps/SideStep'
 import { useCapture } from './use-capture'
