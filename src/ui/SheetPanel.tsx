@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native'
 import { Easing, useSharedValue } from 'react-native-reanimated'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { DoubleTapGuard } from '@/pages/components/DoubleTapGuard'
 import { ANIMATION_DURATIONS_MS, RADII } from '@/theme/dimensions'
 import { usePalette } from '@/theme/ThemeScope'
 
+import { DoubleTapGuard } from './DoubleTapGuard'
 import { SheetBackdrop } from './SheetBackdrop'
 import { Text } from './Text'
 import { useBottomPadding } from './use-bottom-padding'

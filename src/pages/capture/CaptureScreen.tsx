@@ -1,13 +1,13 @@
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { DoubleTapGuard } from '@/pages/components/DoubleTapGuard'
 import { useFlowExit } from '@/pages/use-flow-exit'
 import type { RootScreenProps } from '@/route-types'
 import { getConfirmedSide } from '@/store/confirmed-side'
 import { useDocument } from '@/store/stores-context'
 import { ThemeScope } from '@/theme/ThemeScope'
 import { ConfirmSheet } from '@/ui/ConfirmSheet'
+import { DoubleTapGuard } from '@/ui/DoubleTapGuard'
 
 import { DetailsStep } from './steps/DetailsStep'
 import { SideStep } from './steps/SideStep'
