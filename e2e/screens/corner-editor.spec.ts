@@ -20,8 +20,11 @@ test('corner editor with a distant card', async ({ preview }) => {
 
 test('corner editor with an open passport', async ({ preview }) => {
   await openCornerEditor(preview, 'passport-spread')
-  await preview.app.getByRole('radio', { name: 'Passport' }).click()
   await preview.inspectScreen('corner-editor-passport')
+
+  await preview.pressButton('Other page')
+  await preview.inspectScreen('corner-editor-other-page')
+  await preview.pressButton('Undo')
 
   await preview.pressButton('Whole photo')
   await preview.inspectScreen('corner-editor-whole-photo')

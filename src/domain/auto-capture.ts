@@ -5,8 +5,8 @@ import { type TrackedOutline, trackOutline } from './outline-tracking'
 
 const STABLE_DURATION_MS = 1000
 const MANUAL_TIMEOUT_MS = 10_000
-/** Until focus and exposure have settled, a frame with no detection can still contain a card. */
-const WARM_UP_DURATION_MS = 1500
+/** Until the exposure has settled, a frame with no detection can still contain a card. */
+const WARM_UP_DURATION_MS = 500
 const DEBOUNCE_DURATION_MS = 400
 const MIN_BRIGHTNESS = 0.18
 

@@ -1,8 +1,8 @@
 import { getRectCorners } from './bounds'
 import type { DocumentCrop } from './document-format'
 import { type FrameLayout, getVisibleRect } from './frame-mapping'
-import { getDistance, type Quad, type Size } from './geometry'
-import { CORNER_INDICES, getSide } from './quad'
+import type { Quad, Size } from './geometry'
+import { CORNER_INDICES, getQuadSize, getSide } from './quad'
 import { getSignedDistance } from './vector'
 
 /** At this size a card is about 270 dpi in the working image, and a passport page 190 dpi. */
@@ -27,19 +27,13 @@ function isQuadInside(quad: Quad, container: Quad): boolean {
   )
 }
 
-/** Returns the mean length of each pair of opposite sides. */
-function getSideLengths(quad: Quad): [number, number] {
-  const getLength = (index: number): number => getDistance(...getSide(quad, index))
-  return [(getLength(0) + getLength(2)) / 2, (getLength(1) + getLength(3)) / 2]
-}
-
 /** Classifies `quad`, in frame pixels, against the part of the frame that the user sees. */
 export function getFraming(quad: Quad, frame: FrameLayout, viewSize: Size): Framing {
   if (!isQuadInside(quad, getRectCorners(getVisibleRect(frame, viewSize)))) return 'clipped'
-  const sideLengths = getSideLengths(quad)
-  const longSideLength = Math.max(...sideLengths)
+  const { width, height } = getQuadSize(quad)
+  const longSideLength = Math.max(width, height)
   const minLength = MIN_LONG_SIDE_TO_FRAME_SHORT_SIDE_RATIO * Math.min(frame.width, frame.height)
   if (longSideLength < minLength) return 'tooSmall'
-  const aspectRatio = longSideLength / Math.min(...sideLengths)
+  const aspectRatio = longSideLength / Math.min(width, height)
   return aspectRatio > MAX_APPARENT_ASPECT_RATIO ? 'tilted' : 'acceptable'
 }

@@ -2,13 +2,7 @@ import { projectQuad } from '@dev/specimens/scenes/project-quad'
 import { createQuad, createRectQuad, PROPERTY_OPTIONS, roundQuad } from '@test/quad-fixtures'
 import fc from 'fast-check'
 
-import {
-  createCenteredQuad,
-  getQuadOrientation,
-  getQuarterTurnCount,
-  rotateCrop,
-  splitQuad,
-} from './crop'
+import { createCenteredQuad, getQuadOrientation, getQuarterTurnCount, rotateCrop } from './crop'
 import type { DocumentCrop } from './document-format'
 import { rotateQuad } from './quad'
 
@@ -71,32 +65,6 @@ describe('getQuadOrientation', () => {
         expect(getQuadOrientation(projectQuad(name, PHOTO_SIZE, pose), PHOTO_SIZE)).toBe(expected)
       }),
       PROPERTY_OPTIONS,
-    )
-  })
-})
-
-describe('splitQuad', () => {
-  it('splits a portrait quad into top and bottom', () => {
-    expect(splitQuad(createRectQuad(0, 0, 300, 400), PHOTO_SIZE)).toEqual([
-      { name: 'top', quad: createRectQuad(0, 0, 300, 200) },
-      { name: 'bottom', quad: createRectQuad(0, 200, 300, 400) },
-    ])
-  })
-
-  it('splits a landscape quad into left and right', () => {
-    expect(splitQuad(createRectQuad(0, 0, 400, 300), PHOTO_SIZE)).toEqual([
-      { name: 'left', quad: createRectQuad(0, 0, 200, 300) },
-      { name: 'right', quad: createRectQuad(200, 0, 400, 300) },
-    ])
-  })
-
-  it('makes the half that is farther from the camera smaller', () => {
-    const tiltedQuad = createQuad([400, 300], [800, 300], [900, 1300], [300, 1300])
-
-    const [topHalf] = splitQuad(tiltedQuad, PHOTO_SIZE)
-
-    expect(roundQuad(topHalf.quad)).toEqual(
-      createQuad([400, 300], [800, 300], [840, 700], [360, 700]),
     )
   })
 })

@@ -5,26 +5,14 @@ import {
   getSideSizeMm,
   type SideOrientation,
 } from './document-format'
-import { fitRect, getDistance, mapQuad, type Point, type Quad, type Size } from './geometry'
-import { type CornerIndex, getCorner, rotateQuad } from './quad'
-import {
-  getLineAngle,
-  interpolatePoints,
-  intersectLines,
-  scalePoint,
-  subtractPoints,
-} from './vector'
+import { fitRect, mapQuad, type Point, type Quad, type Size } from './geometry'
+import { getCornerDepth } from './perspective'
+import { type CornerIndex, rotateQuad } from './quad'
+import { getLineAngle, interpolatePoints, scalePoint, subtractPoints } from './vector'
 
 /** Typical of a phone's main camera. */
 const FOCAL_LENGTH_TO_LONG_SIDE_RATIO = 0.72
 const CENTERED_QUAD_TO_PHOTO_RATIO = 0.7
-
-export type HalfName = 'top' | 'bottom' | 'left' | 'right'
-
-export interface QuadHalf {
-  name: HalfName
-  quad: Quad
-}
 
 /** Returns the crop of the same region whose result is turned 90° clockwise. */
 export function rotateCrop({ quad, format, orientation }: DocumentCrop): DocumentCrop {
@@ -50,16 +38,6 @@ export function createCenteredQuad(photoSize: Size, format: DocumentFormat): Qua
   )
 }
 
-/**
- * Returns a corner's depth from the camera, where the document's centre has depth 1. A rectangle's
- * diagonals bisect each other, so any other ratio in the photo is due to perspective.
- */
-function getCornerDepth(quad: Quad, index: CornerIndex): number {
-  const center = intersectLines([quad[0], quad[2]], [quad[1], quad[3]])
-  const oppositeCorner = getCorner(quad, index + 2)
-  return (2 * getDistance(center, oppositeCorner)) / getDistance(quad[index], oppositeCorner)
-}
-
 /** Compares the sides in camera space, because a tilt can make the long side look shorter. */
 export function getQuadOrientation(quad: Quad, { width, height }: Size): SideOrientation {
   const focalLengthPx = FOCAL_LENGTH_TO_LONG_SIDE_RATIO * Math.max(width, height)
@@ -78,29 +56,4 @@ export function getQuadOrientation(quad: Quad, { width, height }: Size): SideOri
   }
 
   return measureSide(0, 1) >= measureSide(0, 3) ? 'landscape' : 'portrait'
-}
-
-function getPerspectiveMidpoint(quad: Quad, startIndex: CornerIndex, endIndex: CornerIndex): Point {
-  const startDepth = getCornerDepth(quad, startIndex)
-  const endDepth = getCornerDepth(quad, endIndex)
-  return interpolatePoints(quad[startIndex], quad[endIndex], endDepth / (startDepth + endDepth))
-}
-
-/** Halves the long sides of `quad`, which is where an open passport folds. */
-export function splitQuad(quad: Quad, photoSize: Size): [QuadHalf, QuadHalf] {
-  const [topLeft, topRight, bottomRight, bottomLeft] = quad
-  if (getQuadOrientation(quad, photoSize) === 'portrait') {
-    const left = getPerspectiveMidpoint(quad, 0, 3)
-    const right = getPerspectiveMidpoint(quad, 1, 2)
-    return [
-      { name: 'top', quad: [topLeft, topRight, right, left] },
-      { name: 'bottom', quad: [left, right, bottomRight, bottomLeft] },
-    ]
-  }
-  const top = getPerspectiveMidpoint(quad, 0, 1)
-  const bottom = getPerspectiveMidpoint(quad, 3, 2)
-  return [
-    { name: 'left', quad: [topLeft, top, bottom, bottomLeft] },
-    { name: 'right', quad: [top, topRight, bottomRight, bottom] },
-  ]
 }

@@ -1,6 +1,6 @@
 import { type AnalyzedFrame, type Framing, getFraming } from './camera-frame'
-import { getDistance, type Quad, type Size } from './geometry'
-import { alignQuad, getCorner } from './quad'
+import type { Quad, Size } from './geometry'
+import { alignQuad, getMaxCornerDistance } from './quad'
 import { MIN_CAPTURE_SHARPNESS } from './sharpness'
 
 const MAX_MOVEMENT_TO_DIAGONAL_RATIO = 0.02
@@ -21,10 +21,7 @@ export interface TrackedOutline {
 
 /** Returns the largest distance between corresponding corners, divided by the image's diagonal. */
 export function getMovementRatio(quad: Quad, reference: Quad, { width, height }: Size): number {
-  const distances = alignQuad(quad, reference).map((corner, index) =>
-    getDistance(corner, getCorner(reference, index)),
-  )
-  return Math.max(...distances) / Math.hypot(width, height)
+  return getMaxCornerDistance(alignQuad(quad, reference), reference) / Math.hypot(width, height)
 }
 
 function trackMiss(outline: TrackedOutline, timeMs: number): TrackedOutline | null {

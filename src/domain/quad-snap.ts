@@ -1,6 +1,6 @@
 import { clampPoint } from './bounds'
-import { getDistance, mapQuad, type Quad } from './geometry'
-import { CORNER_INDICES, getSide } from './quad'
+import { mapQuad, type Quad } from './geometry'
+import { getMaxCornerDistance, getSide } from './quad'
 import { replaceSide } from './quad-drag'
 import type { QuadHandle } from './quad-handles'
 import { isChangeAllowed, type QuadLimits } from './quad-limits'
@@ -43,9 +43,7 @@ export function snapHandle(
       : mapQuad(quad, (corner, index) =>
           index === handle.index ? clampPoint(refinedQuad[index], limits.bounds) : corner,
         )
-  const distancePx = Math.max(
-    ...CORNER_INDICES.map(index => getDistance(quad[index], snappedQuad[index])),
-  )
+  const distancePx = getMaxCornerDistance(quad, snappedQuad)
   const isNear = distancePx <= searchRadiusPx * MAX_SNAP_DISTANCE_TO_RADIUS_RATIO
   const hasMoved = distancePx >= MIN_SNAP_DISTANCE_PX
   return hasMoved && isNear && isChangeAllowed(quad, snappedQuad, limits) ? snappedQuad : null

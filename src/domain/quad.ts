@@ -1,4 +1,4 @@
-import { getDistance, mapQuad, type Point, type Quad } from './geometry'
+import { getDistance, mapQuad, type Point, type Quad, type Size } from './geometry'
 import { interpolatePoints, type Line } from './vector'
 
 export const CORNER_INDICES = [0, 1, 2, 3] as const
@@ -14,6 +14,17 @@ export function getCorner(quad: Quad, index: number): Point {
 export function getSide(quad: Quad, index: number): Line {
   'worklet'
   return [getCorner(quad, index), getCorner(quad, index + 1)]
+}
+
+/** Returns the mean length of each pair of opposite sides. */
+export function getQuadSize(quad: Quad): Size {
+  const getLength = (index: number): number => getDistance(...getSide(quad, index))
+  return { width: (getLength(0) + getLength(2)) / 2, height: (getLength(1) + getLength(3)) / 2 }
+}
+
+/** Compares the corners that have the same index. */
+export function getMaxCornerDistance(first: Quad, second: Quad): number {
+  return Math.max(...CORNER_INDICES.map(index => getDistance(first[index], second[index])))
 }
 
 /** Renumbers the corners, so that the rectified image turns clockwise. No corner moves. */

@@ -1,5 +1,5 @@
 import { type DocumentCrop, getSideSizeMm, MM_PER_INCH } from './document-format'
-import { getDistance } from './geometry'
+import { getQuadSize } from './quad'
 import { MIN_READABLE_SHARPNESS } from './sharpness'
 
 /** At this density a letter of 1 mm, the smallest print on an ID, is 6 pixels high. */
@@ -9,11 +9,9 @@ export type QualityWarning = 'tooSmall' | 'blurred'
 
 /** Returns the photo's pixels per inch of document, along the axis that has fewer. */
 function getSourceDensityDpi(crop: DocumentCrop): number {
-  const [topLeft, topRight, bottomRight, bottomLeft] = crop.quad
-  const widthPx = (getDistance(topLeft, topRight) + getDistance(bottomLeft, bottomRight)) / 2
-  const heightPx = (getDistance(topLeft, bottomLeft) + getDistance(topRight, bottomRight)) / 2
+  const sizePx = getQuadSize(crop.quad)
   const sizeMm = getSideSizeMm(crop)
-  return Math.min(widthPx / sizeMm.width, heightPx / sizeMm.height) * MM_PER_INCH
+  return Math.min(sizePx.width / sizeMm.width, sizePx.height / sizeMm.height) * MM_PER_INCH
 }
 
 /** A small crop is also blurred once enlarged, so its size takes precedence as the cause. */

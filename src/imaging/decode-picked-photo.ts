@@ -1,9 +1,8 @@
 import { inspectImageFile } from '@/domain/image-file'
 import { assertPhotoWithinLimits, PhotoImportError } from '@/domain/photo-import'
-import type { RgbaImage } from '@/services/card-scanner'
 import type { PhotoPicker, PickedPhoto } from '@/services/photo-picker'
 
-import { decodeWorkingImage, MAX_WORKING_IMAGE_SIZE_PX } from './working-image'
+import { decodeWorkingImage, MAX_WORKING_IMAGE_SIZE_PX, type WorkingImage } from './working-image'
 
 /** Returns `photo` as a JPEG or PNG of at most the working size. */
 async function readWorkingBytes(picker: PhotoPicker, photo: PickedPhoto): Promise<Uint8Array> {
@@ -24,13 +23,11 @@ async function readWorkingBytes(picker: PhotoPicker, photo: PickedPhoto): Promis
     : picker.convertPhoto(photo, { encoding, maxSizePx: MAX_WORKING_IMAGE_SIZE_PX })
 }
 
-/** Returns the pixels of the working image. The limits are checked before any decoding. */
+/** Checks the limits before any decoding. */
 export async function decodePickedPhoto(
   picker: PhotoPicker,
   photo: PickedPhoto,
-): Promise<RgbaImage> {
+): Promise<WorkingImage> {
   assertPhotoWithinLimits(photo)
-  const { skImage, rgba } = decodeWorkingImage(await readWorkingBytes(picker, photo))
-  skImage.dispose()
-  return rgba
+  return decodeWorkingImage(await readWorkingBytes(picker, photo))
 }

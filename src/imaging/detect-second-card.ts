@@ -1,12 +1,6 @@
-import type { DocumentCrop, SideName } from '@/domain/document-format'
-import {
-  clampNumber,
-  getDistance,
-  mapQuad,
-  type Quad,
-  type Rect,
-  type Size,
-} from '@/domain/geometry'
+import type { DocumentCrop } from '@/domain/document-format'
+import { clampNumber, mapQuad, type Quad, type Rect, type Size } from '@/domain/geometry'
+import { getQuadSize } from '@/domain/quad'
 import { addPoints } from '@/domain/vector'
 import type { CardScanner, RgbaImage } from '@/services/card-scanner'
 
@@ -15,12 +9,9 @@ import { BYTES_PER_PIXEL } from './skia-image'
 /** Perspective makes two cards of equal size differ by up to this factor in one photo. */
 const MAX_SIZE_RATIO = 1.35
 
-function measureSides([topLeft, topRight, , bottomLeft]: Quad): {
-  longPx: number
-  shortPx: number
-} {
-  const lengths = [getDistance(topLeft, topRight), getDistance(topLeft, bottomLeft)]
-  return { longPx: Math.max(...lengths), shortPx: Math.min(...lengths) }
+function measureSides(quad: Quad): { longPx: number; shortPx: number } {
+  const { width, height } = getQuadSize(quad)
+  return { longPx: Math.max(width, height), shortPx: Math.min(width, height) }
 }
 
 /** Returns 1 for quads of equal size, and otherwise the largest factor between their sides. */

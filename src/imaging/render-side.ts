@@ -6,7 +6,7 @@ import type { CardScanner, RgbaImage } from '@/services/card-scanner'
 import { convertToSrgb } from './convert-gamut'
 import { encodeJpeg, encodeJpegDataUri } from './jpeg'
 import { createSkiaImage, runAndDispose } from './skia-image'
-import type { PhotoPixels } from './working-image'
+import type { WorkingImage } from './working-image'
 
 export const SIDE_VARIANTS = ['enhanced', 'original'] as const
 export type SideVariant = (typeof SIDE_VARIANTS)[number]
@@ -20,7 +20,7 @@ export interface SidePreview {
 
 async function rectifySide(
   scanner: CardScanner,
-  photo: PhotoPixels,
+  photo: WorkingImage,
   crop: DocumentCrop,
 ): Promise<RgbaImage> {
   const size = getSideSizePx(crop)
@@ -34,7 +34,7 @@ function enhanceSide(scanner: CardScanner, side: RgbaImage): Promise<RgbaImage> 
 
 export async function renderSidePreview(
   scanner: CardScanner,
-  photo: PhotoPixels,
+  photo: WorkingImage,
   crop: DocumentCrop,
 ): Promise<SidePreview> {
   const [original, sharpness] = await Promise.all([
@@ -52,7 +52,7 @@ export async function renderSidePreview(
 /** Renders `crop` of `photo` as the JPEG that is stored. */
 export async function encodeSide(
   scanner: CardScanner,
-  photo: PhotoPixels,
+  photo: WorkingImage,
   crop: DocumentCrop,
   variant: SideVariant,
 ): Promise<EncodedSide> {

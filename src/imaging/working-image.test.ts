@@ -12,15 +12,15 @@ function createPng(width, height, background) {
 
 describe('decodeWorkingImage', () => {
   it('returns the channels in RGBA order', async () => {
-    const { rgba } = decodeWorkingImage(await createPng(1, 1, '#c08040'))
+    const photo = decodeWorkingImage(await createPng(1, 1, '#c08040'))
 
-    expect([...rgba.pixels]).toEqual([192, 128, 64, 255])
+    expect([...photo.pixels]).toEqual([192, 128, 64, 255])
   })
 
   it('flattens transparent pixels on white', async () => {
-    const { rgba } = decodeWorkingImage(await createPng(4, 4, '#00000000'))
+    const photo = decodeWorkingImage(await createPng(4, 4, '#00000000'))
 
-    expect(getPixel(rgba, 2, 2)).toEqual([255, 255, 255])
+    expect(getPixel(photo, 2, 2)).toEqual([255, 255, 255])
   })
 
   it.each([
@@ -29,9 +29,9 @@ describe('decodeWorkingImage', () => {
     [300, 4000, 230, 3072],
     [9000, 1, 3072, 1],
   ])('decodes %ix%i to %ix%i', async (width, height, expectedWidth, expectedHeight) => {
-    const { rgba } = decodeWorkingImage(await createPng(width, height, '#808080'))
+    const photo = decodeWorkingImage(await createPng(width, height, '#808080'))
 
-    expect([rgba.width, rgba.height]).toEqual([expectedWidth, expectedHeight])
+    expect([photo.width, photo.height]).toEqual([expectedWidth, expectedHeight])
   })
 
   it('throws ImageDecodeError for bytes that are not an image', () => {

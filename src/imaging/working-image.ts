@@ -8,15 +8,10 @@ import { decodeImage, getImageSize, readRgbaImage, renderImage, runAndDispose } 
 
 export const MAX_WORKING_IMAGE_SIZE_PX = 3072
 
-export interface PhotoPixels extends RgbaImage {
+/** An upright, opaque photo with no side above `MAX_WORKING_IMAGE_SIZE_PX`. */
+export interface WorkingImage extends RgbaImage {
   /** Set when the pixels are not sRGB. Only the much smaller rectified side is converted. */
   gamutMatrix?: GamutMatrix
-}
-
-/** An upright, opaque photo: `skImage` for drawing, and the same pixels for the card scanner. */
-export interface WorkingImage {
-  skImage: SkImage
-  rgba: PhotoPixels
 }
 
 function getWorkingSize({ width, height }: Size): Size {
@@ -36,12 +31,12 @@ function normalizeImage(source: SkImage): SkImage {
   })
 }
 
-/** Throws `ImageDecodeError` unless `bytes` is a JPEG or PNG. The caller disposes `skImage`. */
+/** Throws `ImageDecodeError` unless `bytes` is a JPEG or PNG. */
 export function decodeWorkingImage(bytes: Uint8Array): WorkingImage {
   const gamut = extractGamut(bytes)
   const source = decodeImage(gamut?.untaggedBytes ?? bytes)
   const isOpaque = source.getImageInfo().alphaType === AlphaType.Opaque
   const isWithinLimit = Math.max(source.width(), source.height()) <= MAX_WORKING_IMAGE_SIZE_PX
-  const skImage = isOpaque && isWithinLimit ? source : runAndDispose(source, normalizeImage)
-  return { skImage, rgba: { ...readRgbaImage(skImage), gamutMatrix: gamut?.matrix } }
+  const image = isOpaque && isWithinLimit ? source : runAndDispose(source, normalizeImage)
+  return { ...runAndDispose(image, readRgbaImage), gamutMatrix: gamut?.matrix }
 }

@@ -1,7 +1,7 @@
 import type { DocumentCrop, SideName } from '@/domain/document-format'
 import type { ImportFailure } from '@/domain/photo-import'
 import type { SidePreview, SideVariant } from '@/imaging/render-side'
-import type { PhotoPixels } from '@/imaging/working-image'
+import type { WorkingImage } from '@/imaging/working-image'
 import type { CaptureSource } from '@/route-types'
 
 export type StepName = 'scanner' | 'importing' | 'corners' | 'review' | 'backPrompt' | 'details'
@@ -12,7 +12,7 @@ export type CaptureStep =
 
 export interface SidePhoto {
   source: CaptureSource
-  photo: PhotoPixels
+  photo: WorkingImage
   detectedCrop: DocumentCrop | null
 }
 
@@ -33,8 +33,9 @@ const PHOTO_STEP_NAMES: CaptureStep['name'][] = ['importing', 'corners', 'review
 
 /** Opens `step`, unless it is already showing. An import error is never returned to. */
 export function pushStep({ steps, sides }: CaptureDraft, step: CaptureStep): CaptureDraft {
-  if (steps.at(-1)?.name === step.name) return { steps, sides }
-  return { steps: [...steps.filter(({ name }) => name !== 'importError'), step], sides }
+  const earlierSteps = steps.filter(({ name }) => name !== 'importError')
+  const isAlreadyOpen = earlierSteps.at(-1)?.name === step.name
+  return { steps: isAlreadyOpen ? earlierSteps : [...earlierSteps, step], sides }
 }
 
 export function popStep({ steps, sides }: CaptureDraft): CaptureDraft {
@@ -77,17 +78,17 @@ export function showReview(
   return { steps: [...earlierSteps, { name: 'review', side }], sides }
 }
 
-/** Advances from the review of `side`. */
+export function skipBackSide({ steps, sides }: CaptureDraft): CaptureDraft {
+  return pushStep({ steps, sides: { ...sides, back: null } }, { name: 'details', side: 'front' })
+}
+
+/** Advances from the review of `side`. A passport has no back, so a card's earlier one is dropped. */
 export function acceptSide(draft: CaptureDraft, side: SideName): CaptureDraft {
   const { front, back } = draft.sides
-  const isSingleSided = front?.preview?.crop.format === 'ID3' && !back?.preview
-  if (side === 'back' || isSingleSided) return pushStep(draft, { name: 'details', side })
+  if (side === 'back') return pushStep(draft, { name: 'details', side })
+  if (front?.preview?.crop.format === 'ID3') return skipBackSide(draft)
 
   const name = front?.source === 'camera' ? 'scanner' : 'backPrompt'
   const promptDraft = pushStep(draft, { name, side: 'back' })
   return back?.preview ? pushStep(promptDraft, { name: 'review', side: 'back' }) : promptDraft
-}
-
-export function skipBackSide({ steps, sides }: CaptureDraft): CaptureDraft {
-  return pushStep({ steps, sides: { ...sides, back: null } }, { name: 'details', side: 'back' })
 }

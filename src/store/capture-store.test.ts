@@ -80,6 +80,17 @@ describe('acceptSide', () => {
   })
 })
 
+describe('openStep', () => {
+  it('returns from an import error to the scanner that started the import', async () => {
+    jest.spyOn(services.photoPicker, 'pickPhoto').mockRejectedValueOnce(new Error('offline'))
+    await store.getState().importPhoto('front')
+
+    store.getState().openStep('scanner', 'front')
+
+    expect(listSteps()).toEqual(['front scanner'])
+  })
+})
+
 describe('importPhoto', () => {
   it('opens one picker when it is called twice', () => {
     const pickPhoto = jest.spyOn(services.photoPicker, 'pickPhoto')

@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
+import type { CameraCrop } from '@/domain/camera-crop'
 import type { DocumentCrop, SideName } from '@/domain/document-format'
 import { renderSidePreview, type SideVariant } from '@/imaging/render-side'
-import type { PhotoPixels } from '@/imaging/working-image'
+import type { WorkingImage } from '@/imaging/working-image'
 
 import {
   acceptSide,
@@ -19,10 +20,8 @@ import {
 import { type CaptureServices, createImportActions, type ImportActions } from './capture-import'
 import type { DiagnosticsState } from './diagnostics-store'
 
-interface CameraPhoto {
-  photo: PhotoPixels
-  crop: DocumentCrop
-  shouldAdjustCorners: boolean
+export interface CapturedPhoto extends CameraCrop {
+  photo: WorkingImage
 }
 
 /** An asynchronous action drops its result when the user has left the step that started it. */
@@ -30,7 +29,7 @@ export interface CaptureState extends CaptureDraft, ImportActions {
   isRendering: boolean
   openStep(name: StepName, side: SideName): void
   goBack(): void
-  addCameraPhoto(side: SideName, cameraPhoto: CameraPhoto): Promise<void>
+  addCameraPhoto(side: SideName, capturedPhoto: CapturedPhoto): Promise<void>
   /** Renders `crop` and shows the review. When it rejects, the draft is unchanged. */
   applyCrop(side: SideName, crop: DocumentCrop): Promise<void>
   setVariant(side: SideName, variant: SideVariant): void

@@ -15,7 +15,7 @@ type ScannerStatus = 'scanning' | 'exposing' | 'captured' | 'cameraFailed' | 'ca
 /** It changes with every frame, so components select only what they show. */
 export interface ScannerState extends AutoCaptureState {
   status: ScannerStatus
-  /** The side that the camera has just captured, which must not be captured again. */
+  /** The document's other side, which must not be captured again. */
   previousSide: CroppedPhoto | null
   /** Null until the user or the document fixes the format. */
   fixedFormat: DocumentFormat | null
@@ -28,12 +28,13 @@ export interface ScannerState extends AutoCaptureState {
 export type ScannerStore = StoreApi<ScannerState>
 
 /** Creates the store for scanning one side. */
-export function createScannerStore(
-  previousSide: CroppedPhoto | null,
-  fixedFormat: DocumentFormat | null,
-): ScannerStore {
+export function createScannerStore({
+  previousSide,
+  fixedFormat,
+  isCaptureEnabled,
+}: Pick<ScannerState, 'previousSide' | 'fixedFormat' | 'isCaptureEnabled'>): ScannerStore {
   return createStore<ScannerState>(set => ({
-    ...createAutoCaptureState(previousSide === null),
+    ...createAutoCaptureState(isCaptureEnabled),
     status: 'scanning',
     previousSide,
     fixedFormat,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -31,10 +32,11 @@ export function CaptureScreen({
   const form = useCaptureForm(front?.preview.crop.format)
   const headerProps = hasEarlierStep ? { onBack: exit.goBack } : { onClose: exit.goBack }
 
-  const isCancelled = capture.steps.length === 0
+  // A tapped reminder cancels the picker and opens a screen on top, which must not be closed.
+  const shouldClose = useIsFocused() && capture.steps.length === 0
   useEffect(() => {
-    if (isCancelled) exit.closeScreen()
-  }, [exit, isCancelled])
+    if (shouldClose) exit.closeScreen()
+  }, [exit, shouldClose])
 
   return (
     <>

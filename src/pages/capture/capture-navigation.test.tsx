@@ -1,5 +1,5 @@
 import { readSpecimenPhoto } from '@dev/specimens/read-specimen-file'
-import { importCard, pickPhoto, reviewPhoto, startImport } from '@test/capture-actions'
+import { importCard, importSide, pickPhoto, reviewPhoto, startImport } from '@test/capture-actions'
 import { createTestServices } from '@test/create-test-services'
 import { readStoredDocuments } from '@test/document-fixtures'
 import { renderApp } from '@test/render-app'
@@ -80,6 +80,18 @@ describe('going back', () => {
     await screen.findByRole('button', { name: 'Share a copy' })
 
     expect(readStoredDocuments(services)[0].back).toBeNull()
+  })
+
+  it('drops the back of a card when its front is replaced by a passport', async () => {
+    await importCard(services, 'id-card-front', 'id-card-back')
+    await pressBackButton(4)
+
+    await pressButton('Retake')
+    await importSide(services, 'passport-page')
+    await pressButton('Save')
+    await screen.findByRole('button', { name: 'Share a copy' })
+
+    expect(readStoredDocuments(services)[0]).toMatchObject({ type: 'passport', back: null })
   })
 
   it('stays in the corner editor on Keep editing', async () => {

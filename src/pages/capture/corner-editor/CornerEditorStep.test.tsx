@@ -302,8 +302,33 @@ describe('format', () => {
     expect(screen.queryByRole('radio', { name: 'Card' })).toBeNull()
     expect((await confirmCrop()).format).toBe('ID3')
   })
+})
 
-  it('offers no halves for a card', async () => {
+describe('an open passport', () => {
+  const upperPageCrop: DocumentCrop = {
+    quad: createQuad([1000, 800], [200, 800], [200, 240], [1000, 240]),
+    format: 'ID3',
+    orientation: 'landscape',
+  }
+
+  it('selects the facing page with Other page', async () => {
+    await renderEditor({ detectedCrop: upperPageCrop })
+
+    await pressButton('Other page')
+
+    expect(roundQuad((await confirmCrop()).quad)).toEqual(createRectQuad(200, 800, 1000, 1360))
+  })
+
+  it('returns to the detected page with a second press', async () => {
+    await renderEditor({ detectedCrop: upperPageCrop })
+    await pressButton('Other page')
+
+    await pressButton('Other page')
+
+    expect(await confirmCrop()).toEqual(upperPageCrop)
+  })
+
+  it('offers no halves in Card mode', async () => {
     await renderEditor()
 
     expect(screen.queryByText('Two pages?')).toBeNull()

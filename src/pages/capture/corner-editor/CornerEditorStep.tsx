@@ -2,8 +2,9 @@ import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { getQuadOrientation, splitQuad } from '@/domain/crop'
+import { getQuadOrientation } from '@/domain/crop'
 import type { DocumentCrop, DocumentFormat } from '@/domain/document-format'
+import { findOtherPage } from '@/domain/passport-pages'
 import { getPhotoLimits } from '@/domain/quad-limits'
 import type { WorkingImage } from '@/imaging/working-image'
 import { Button } from '@/ui/Button'
@@ -15,19 +16,17 @@ import { useLayoutSize } from '@/ui/use-layout-size'
 import { FormatSwitch } from '../components/FormatSwitch'
 import { EditorCanvas } from './components/EditorCanvas'
 import { EditorToolbar } from './components/EditorToolbar'
-import { HALF_PICKER_HEIGHT_PT, HalfPicker } from './components/HalfPicker'
-import { applyHalf, applyMove, applySnap, createEditorState } from './editor-state'
+import { PAGE_PICKER_HEIGHT_PT, PagePicker } from './components/PagePicker'
+import { applyMove, applySnap, createEditorState } from './editor-state'
 import { useEdgeSnap } from './use-edge-snap'
 
 interface CornerEditorStepProps {
-  /** Must stay undisposed, and the same, while the step is mounted. */
+  /** Must stay the same while the step is mounted. */
   photo: WorkingImage
   /** What Auto restores. */
   detectedCrop: DocumentCrop | null
   /** An earlier result to open with, in place of `detectedCrop`. */
   initialCrop?: DocumentCrop
-  /** Applies when neither crop gives a format. */
-  initialFormat?: DocumentFormat
   /** Fixes the format, and hides its switch. */
   lockedFormat?: DocumentFormat
   /** Shows a spinner on Continue, and ignores edits. */
@@ -41,7 +40,6 @@ export function CornerEditorStep({
   photo,
   detectedCrop,
   initialCrop,
-  initialFormat = 'ID1',
   lockedFormat,
   isBusy = false,
   onConfirm,
@@ -51,21 +49,21 @@ export function CornerEditorStep({
   const { t } = useTranslation()
   const [viewSize, handleLayout] = useLayoutSize()
   const openingCrop = initialCrop ?? detectedCrop
-  const [selectedFormat, setSelectedFormat] = useState(openingCrop?.format ?? initialFormat)
+  const [selectedFormat, setSelectedFormat] = useState(openingCrop?.format ?? 'ID1')
   const format = lockedFormat ?? selectedFormat
-  const [state, setState] = useState(() => createEditorState(openingCrop?.quad, photo.rgba, format))
+  const [state, setState] = useState(() => createEditorState(openingCrop?.quad, photo, format))
   const limits = useMemo(
-    () => getPhotoLimits(photo.rgba, [...(detectedCrop?.quad ?? []), ...(initialCrop?.quad ?? [])]),
+    () => getPhotoLimits(photo, [...(detectedCrop?.quad ?? []), ...(initialCrop?.quad ?? [])]),
     [detectedCrop, initialCrop, photo],
   )
   useEdgeSnap({
     request: state.snapRequest,
-    image: photo.rgba,
+    image: photo,
     limits,
     onSnap: snappedQuad => setState(current => applySnap(current, snappedQuad)),
   })
 
-  const { quad, halves = splitQuad(quad, photo.rgba) } = state.outline
+  const { quad } = state.outline
   return (
     <Screen>
       <ScreenHeader title={t('cornerEditor.title')} onBack={onBack} onClose={onClose} />
@@ -73,26 +71,27 @@ export function CornerEditorStep({
         <View className='flex-1' onLayout={handleLayout}>
           {viewSize && (
             <EditorCanvas
-              image={photo.skImage}
+              photo={photo}
               state={state}
               limits={limits}
               viewSize={viewSize}
-              coveredHeightPt={format === 'ID3' ? HALF_PICKER_HEIGHT_PT : 0}
+              coveredHeightPt={format === 'ID3' ? PAGE_PICKER_HEIGHT_PT : 0}
               onMove={move => setState(current => applyMove(current, move))}
             />
           )}
           {format === 'ID3' && (
-            <HalfPicker
-              halves={halves}
-              currentQuad={quad}
-              onSelect={half => setState(current => applyHalf(current, half, halves))}
+            <PagePicker
+              outline={state.outline}
+              photoSize={photo}
+              otherPage={detectedCrop && findOtherPage(quad, detectedCrop, limits)}
+              onChange={setState}
             />
           )}
         </View>
         <ScreenFooter>
           {!lockedFormat && <FormatSwitch value={format} onChange={setSelectedFormat} />}
           <EditorToolbar
-            photoSize={photo.rgba}
+            photoSize={photo}
             detectedQuad={detectedCrop?.quad}
             canUndo={state.history.length > 0}
             onChange={setState}
@@ -101,7 +100,7 @@ export function CornerEditorStep({
             label={t('common.continue')}
             isLoading={isBusy}
             onPress={() =>
-              onConfirm({ quad, format, orientation: getQuadOrientation(quad, photo.rgba) })
+              onConfirm({ quad, format, orientation: getQuadOrientation(quad, photo) })
             }
           />
         </ScreenFooter>

@@ -1,7 +1,8 @@
-import { createCenteredQuad, getQuarterTurnCount, type QuadHalf } from '@/domain/crop'
+import { createCenteredQuad, getQuarterTurnCount } from '@/domain/crop'
 import type { DocumentFormat } from '@/domain/document-format'
-import { getDistance, type Quad, type Size } from '@/domain/geometry'
-import { CORNER_INDICES, rotateQuad } from '@/domain/quad'
+import type { Quad, Size } from '@/domain/geometry'
+import type { QuadHalf } from '@/domain/passport-pages'
+import { getMaxCornerDistance, rotateQuad } from '@/domain/quad'
 import { isSameHandle, type QuadHandle } from '@/domain/quad-handles'
 import type { SnapRequest } from '@/domain/quad-snap'
 
@@ -45,9 +46,7 @@ export function createEditorState(
 }
 
 function pushOutline({ outline: previous, history }: EditorState, outline: Outline): EditorState {
-  const hasChanged = CORNER_INDICES.some(
-    index => getDistance(previous.quad[index], outline.quad[index]) > 0,
-  )
+  const hasChanged = getMaxCornerDistance(previous.quad, outline.quad) > 0
   return { outline, history: hasChanged ? [...history, previous] : history }
 }
 
@@ -73,6 +72,13 @@ export function applyHalf(
   halves: readonly QuadHalf[],
 ): EditorState {
   return pushOutline(state, { quad, quarterTurnCount: state.outline.quarterTurnCount, halves })
+}
+
+/** Replaces the outline, and turns the photo so that the top of `quad` is up. */
+export function applyPage(state: EditorState, quad: Quad): EditorState {
+  const fullTurnCount = Math.floor(state.outline.quarterTurnCount / 4)
+  const quarterTurnCount = 4 * fullTurnCount + getQuarterTurnCount(quad)
+  return pushOutline(state, { quad, quarterTurnCount })
 }
 
 export function applyMove(

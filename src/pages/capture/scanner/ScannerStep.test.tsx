@@ -1,4 +1,4 @@
-import { importSide } from '@test/capture-actions'
+import { importSide, pickPhoto } from '@test/capture-actions'
 import { playScene, renderScanner, scanSide } from '@test/scanner-actions'
 import { pressButton } from '@test/user-actions'
 import { act, fireEvent, screen } from '@testing-library/react-native'
@@ -122,6 +122,39 @@ describe('the back side', () => {
     await scanSide(services)
 
     expect(screen.getByRole('heading', { name: 'Back side' })).toBeVisible()
+  })
+
+  it('captures a card that was turned during the review and then comes into view', async () => {
+    const services = await renderBackScanner()
+    services.camera.state.setState({ scene: 'empty-table' })
+    await playScene(services, 500)
+
+    services.camera.state.setState({ scene: 'id-card-back' })
+    await scanSide(services)
+
+    expect(screen.getByRole('heading', { name: 'Back side' })).toBeVisible()
+  })
+
+  it('still waits for the turn after an abandoned import', async () => {
+    const services = await renderBackScanner()
+    await pressButton('Import photo')
+    await pickPhoto(services, 'id-card-back')
+
+    await pressButton('Go back')
+    await playScene(services, 3000)
+
+    expect(screen.getByText('Turn the card over')).toBeVisible()
+  })
+
+  it('rejects a front that was imported', async () => {
+    const services = await renderScanner('id-card-front')
+    await pressButton('Import photo')
+    await importSide(services, 'id-card-front')
+
+    await pressButton(/Scan with camera/)
+    await playScene(services, 4000)
+
+    expect(await screen.findByText('That looks like the front again')).toBeOnTheScreen()
   })
 
   it('can be skipped', async () => {

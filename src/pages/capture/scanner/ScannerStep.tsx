@@ -4,20 +4,22 @@ import { useStore } from 'zustand'
 
 import type { DocumentFormat, SideName } from '@/domain/document-format'
 import type { CroppedPhoto } from '@/imaging/compare-sides'
+import type { CapturedPhoto } from '@/store/capture-store'
 import { createScannerStore } from '@/store/scanner-store'
 
 import { LiveScanner } from './components/LiveScanner'
 import { ScannerFooter } from './components/ScannerFooter'
 import { ScannerMessage } from './components/ScannerMessage'
-import type { CapturedPhoto } from './process-photo'
 import { ScannerContext } from './scanner-context'
 import { useCameraAccess } from './use-camera-access'
 
 interface ScannerStepProps {
   side: SideName
   lockedFormat?: DocumentFormat
-  /** The side that the camera has just captured, and that may still be in view. */
+  /** An automatic capture that shows this side again is rejected. */
   previousSide: CroppedPhoto | null
+  /** Disables auto-capture until the outline is lost or the user taps. */
+  shouldWaitForTurn: boolean
   onCapture(capturedPhoto: CapturedPhoto): void
   onImport(): void
   onSkip?(): void
@@ -29,13 +31,20 @@ export function ScannerStep({
   side,
   lockedFormat,
   previousSide,
+  shouldWaitForTurn,
   onCapture,
   onImport,
   onSkip,
   ...exitProps
 }: ScannerStepProps): ReactNode {
   const { t } = useTranslation()
-  const [store] = useState(() => createScannerStore(previousSide, lockedFormat ?? null))
+  const [store] = useState(() =>
+    createScannerStore({
+      previousSide,
+      fixedFormat: lockedFormat ?? null,
+      isCaptureEnabled: !shouldWaitForTurn,
+    }),
+  )
   const status = useStore(store, state => state.status)
   const { device, problem } = useCameraAccess()
   const headerProps = { title: t(`scanner.titles.${side}`), ...exitProps }

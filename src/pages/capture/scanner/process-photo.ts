@@ -1,4 +1,4 @@
-import { type CameraCrop, selectCameraCrop } from '@/domain/camera-crop'
+import { selectCameraCrop } from '@/domain/camera-crop'
 import {
   convertFrameQuadToPhoto,
   convertViewQuadToFrame,
@@ -6,15 +6,12 @@ import {
 } from '@/domain/frame-mapping'
 import type { Size } from '@/domain/geometry'
 import { isSameSide } from '@/imaging/compare-sides'
-import { decodeWorkingImage, type PhotoPixels } from '@/imaging/working-image'
+import { decodeWorkingImage } from '@/imaging/working-image'
 import type { CardScanner } from '@/services/card-scanner'
+import type { CapturedPhoto } from '@/store/capture-store'
 import { getShownFormat, type ScannerState } from '@/store/scanner-store'
 
 import { getGuideQuad, getLiveQuad } from './view-quads'
-
-export interface CapturedPhoto extends CameraCrop {
-  photo: PhotoPixels
-}
 
 /** The scanner at the moment of the shutter. */
 export interface ShutterSnapshot extends ScannerState {
@@ -30,8 +27,7 @@ export async function processPhoto(
   snapshot: ShutterSnapshot,
 ): Promise<CapturedPhoto | null> {
   const { frameLayout, viewSize, previousSide } = snapshot
-  const { skImage, rgba: photo } = decodeWorkingImage(jpegBytes)
-  skImage.dispose()
+  const photo = decodeWorkingImage(jpegBytes)
 
   const outlineQuad = snapshot.manualQuad ?? getLiveQuad(snapshot, viewSize)
   const viewQuad = outlineQuad ?? getGuideQuad(snapshot, viewSize)

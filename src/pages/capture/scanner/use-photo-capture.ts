@@ -5,12 +5,13 @@ import { shouldCapture } from '@/domain/auto-capture'
 import type { Size } from '@/domain/geometry'
 import type { CameraController } from '@/services/camera'
 import { useServices } from '@/services/services-context'
+import type { CapturedPhoto } from '@/store/capture-store'
 import type { ScannerStore } from '@/store/scanner-store'
 import { useRecordError } from '@/store/stores-context'
 import { playCaptureHaptic } from '@/ui/haptics'
 import { showToast } from '@/ui/Toast'
 
-import { type CapturedPhoto, processPhoto, type ShutterSnapshot } from './process-photo'
+import { processPhoto, type ShutterSnapshot } from './process-photo'
 import { useScannerState, useScannerStore } from './scanner-context'
 
 async function exposePhoto(controller: CameraController, store: ScannerStore): Promise<Uint8Array> {

@@ -4,8 +4,8 @@ import type { WalletDocument } from '@/domain/document'
 import type { CaptureStep } from '@/store/capture-draft'
 import { getConfirmedSide } from '@/store/confirmed-side'
 
-import { ScannerStep } from '../scanner/ScannerStep'
 import { BackPromptStep } from './BackPromptStep'
+import { CameraStep } from './CameraStep'
 import { CornersStep } from './CornersStep'
 import { ImportErrorStep } from './ImportErrorStep'
 import { ImportingStep } from './ImportingStep'
@@ -30,7 +30,7 @@ export function SideStep({
   const { isSaving, saveSide } = useSaveSide(onSaved)
   const { capture, headerProps } = stepProps
   const { side } = step
-  const { front, back } = capture.sides
+  const { front } = capture.sides
   const draft = capture.sides[side]
   const confirmedDraft = getConfirmedSide(draft)
   const lockedFormat =
@@ -42,21 +42,7 @@ export function SideStep({
     case 'importError':
       return <ImportErrorStep {...stepProps} side={side} failure={step.failure} />
     case 'scanner':
-      return (
-        <ScannerStep
-          {...headerProps}
-          side={side}
-          lockedFormat={lockedFormat}
-          previousSide={
-            side === 'back' && front?.source === 'camera' && front.preview && !back
-              ? { photo: front.photo, crop: front.preview.crop }
-              : null
-          }
-          onCapture={capturedPhoto => void capture.addCameraPhoto(side, capturedPhoto)}
-          onImport={() => void capture.importPhoto(side)}
-          onSkip={side === 'back' && front ? capture.skipBackSide : undefined}
-        />
-      )
+      return <CameraStep {...stepProps} side={side} lockedFormat={lockedFormat} />
     case 'corners':
       return (
         draft && (

@@ -1,4 +1,4 @@
-import { Canvas, FilterMode, MipmapMode, type SkImage } from '@shopify/react-native-skia'
+import { Canvas, FilterMode, MipmapMode } from '@shopify/react-native-skia'
 import { type ReactNode, useMemo } from 'react'
 import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
@@ -10,6 +10,7 @@ import { convertQuadToView } from '@/domain/photo-transform'
 import { alignQuad, interpolateQuads } from '@/domain/quad'
 import { getHandleArea } from '@/domain/quad-framing'
 import type { QuadLimits } from '@/domain/quad-limits'
+import type { RgbaImage } from '@/services/card-scanner'
 
 import { Magnifier } from '../drawing/Magnifier'
 import { OutlineDrawing } from '../drawing/OutlineDrawing'
@@ -18,6 +19,7 @@ import type { EditorState, HandleMove } from '../editor-state'
 import { useEntrance } from '../use-entrance'
 import { usePhotoTransform } from '../use-photo-transform'
 import { useQuadDrag } from '../use-quad-drag'
+import { useSkiaImage } from '../use-skia-image'
 import { CornerTargets } from './CornerTargets'
 import { NoDetectionHint } from './NoDetectionHint'
 import { TopLabel } from './TopLabel'
@@ -29,7 +31,7 @@ import { TopLabel } from './TopLabel'
 const MIPMAP_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Nearest }
 
 interface EditorCanvasProps {
-  image: SkImage
+  photo: RgbaImage
   state: EditorState
   limits: QuadLimits
   viewSize: Size
@@ -40,7 +42,7 @@ interface EditorCanvasProps {
 
 /** The zoomable photo with its outline, handles and magnifier. */
 export function EditorCanvas({
-  image,
+  photo,
   state,
   limits,
   viewSize,
@@ -48,6 +50,7 @@ export function EditorCanvas({
   onMove,
 }: EditorCanvasProps): ReactNode {
   const { quad, isPlaceholder } = state.outline
+  const image = useSkiaImage(photo)
   const layout = useMemo(
     () => ({ viewSize, handleArea: getHandleArea(viewSize, coveredHeightPt) }),
     [coveredHeightPt, viewSize],

@@ -14,8 +14,8 @@ import { getHandlePosition, isSameHandle, type QuadHandle } from '@/domain/quad-
 import { getLineAngle } from '@/domain/vector'
 import { ANIMATION_DURATIONS_MS } from '@/theme/dimensions'
 
+import { DRAWING_COLORS } from '../../drawing-colors'
 import type { Drag } from '../use-quad-drag'
-import { DRAWING_COLORS } from './drawing-colors'
 
 const RING_RADIUS_PT = 11
 const BAR_ENDS = { p1: { x: -11, y: 0 }, p2: { x: 11, y: 0 } }

@@ -15,8 +15,8 @@ import { convertQuadToView, type PhotoTransform } from '@/domain/photo-transform
 import { getHandlePosition, type QuadHandle } from '@/domain/quad-handles'
 import { ANIMATION_DURATIONS_MS } from '@/theme/dimensions'
 
+import { DRAWING_COLORS } from '../../drawing-colors'
 import type { Drag } from '../use-quad-drag'
-import { DRAWING_COLORS } from './drawing-colors'
 import { PhotoDrawing } from './PhotoDrawing'
 import { createQuadPath } from './quad-path'
 

@@ -10,9 +10,9 @@ import {
 import type { Quad } from '@/domain/geometry'
 import { QUAD_HANDLES } from '@/domain/quad-handles'
 
+import { DRAWING_COLORS } from '../../drawing-colors'
 import type { Entrance } from '../use-entrance'
 import type { Drag } from '../use-quad-drag'
-import { DRAWING_COLORS } from './drawing-colors'
 import { HandleDrawing } from './HandleDrawing'
 import { createQuadPath } from './quad-path'
 

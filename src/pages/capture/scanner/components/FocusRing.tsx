@@ -11,7 +11,7 @@ import Animated, {
 import type { Point } from '@/domain/geometry'
 import { ANIMATION_DURATIONS_MS } from '@/theme/dimensions'
 
-import { DRAWING_COLORS } from '../../corner-editor/drawing/drawing-colors'
+import { DRAWING_COLORS } from '../../drawing-colors'
 
 const RADIUS_PT = 34
 const INITIAL_SCALE = 1.4

@@ -7,7 +7,7 @@ import { getStableProgress } from '@/domain/auto-capture'
 import type { Size } from '@/domain/geometry'
 import type { ScannerState } from '@/store/scanner-store'
 
-import { DRAWING_COLORS } from '../../corner-editor/drawing/drawing-colors'
+import { DRAWING_COLORS } from '../../drawing-colors'
 import { createBracketsPath, createRoundedQuadPath } from '../outline-paths'
 import { useAnimatedOutline } from '../use-animated-outline'
 import { useAnimatedState } from '../use-animated-state'

@@ -7,12 +7,12 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import type { CameraDevice } from '@/services/camera'
+import type { CapturedPhoto } from '@/store/capture-store'
 import { usePalette } from '@/theme/ThemeScope'
 import { IconButton } from '@/ui/IconButton'
 import { ScreenHeader } from '@/ui/ScreenHeader'
 import { useLayoutSize } from '@/ui/use-layout-size'
 
-import type { CapturedPhoto } from '../process-photo'
 import { useScannerState, useScannerStore } from '../scanner-context'
 import { Viewfinder } from './Viewfinder'
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react'
 
 import type { Size } from '@/domain/geometry'
-import { getMovementRatio } from '@/domain/outline-tracking'
+import { getMaxCornerDistance } from '@/domain/quad'
 
 import { EditableOutline } from '../../corner-editor/EditableOutline'
 import { useScannerStore } from '../scanner-context'
@@ -16,7 +16,7 @@ export function ManualOutline({ size }: { size: Size }): ReactNode {
     () =>
       store.subscribe(state => {
         const nextQuad = getHandleQuad(state, size)
-        if (getMovementRatio(nextQuad, quad, size) > 0) setQuad(nextQuad)
+        if (getMaxCornerDistance(nextQuad, quad) > 0) setQuad(nextQuad)
       }),
     [quad, size, store],
   )

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { getStableProgress } from '@/domain/auto-capture'
 import type { ScannerState } from '@/store/scanner-store'
 
-import { DRAWING_COLORS } from '../../corner-editor/drawing/drawing-colors'
+import { DRAWING_COLORS } from '../../drawing-colors'
 import { useAnimatedState } from '../use-animated-state'
 
 const CANVAS_SIZE = { width: 24, height: 24 }

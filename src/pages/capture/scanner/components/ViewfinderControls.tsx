@@ -27,19 +27,12 @@ function ShutterButton({ onPress }: { onPress(): void }): ReactNode {
 function HintAction({ hasTorch }: { hasTorch: boolean }): ReactNode {
   const { t } = useTranslation()
   const store = useScannerStore()
-  const isAwaitingTurn = useScannerState(state => !state.isCaptureEnabled && state.frame !== null)
+  const isAwaitingTurn = useScannerState(state => !state.isCaptureEnabled && state.outline !== null)
   const isTooDark = useScannerState(state => state.hint.value === 'moreLight' && !state.isTorchOn)
 
   if (isAwaitingTurn) {
     const enableCapture = (): void => store.getState().dispatchEvent({ type: 'tap' })
-    return (
-      <Button
-        label={t('scanner.scanThisSide')}
-        variant='subtle'
-        size='small'
-        onPress={enableCapture}
-      />
-    )
+    return <Button label={t('scanner.scanThisSide')} size='small' onPress={enableCapture} />
   }
   if (isTooDark && hasTorch) {
     const enableTorch = (): void => store.setState({ isTorchOn: true })
