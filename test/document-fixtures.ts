@@ -2,7 +2,7 @@ import type { FakeServices } from '@dev/fakes/create-fake-services'
 import { readSpecimenSide } from '@dev/specimens/read-specimen-file'
 import { type SpecimenName, SPECIMENS } from '@dev/specimens/specimen-catalog'
 
-import type { DocumentDetails } from '@/domain/document'
+import type { DocumentDetails, StoredSide } from '@/domain/document'
 import { loadDocuments } from '@/store/document-repository'
 import { createDocumentStore } from '@/store/document-store'
 
@@ -34,6 +34,15 @@ export function storeDocumentFixture(
   return createDocumentStore(services, () => true)
     .getState()
     .createDocument(createDetailsFixture(details), sides)
+}
+
+/** Removes the second half of the side's file. The rest still decodes. */
+export async function truncateSideFile(
+  { imageFiles }: Pick<FakeServices, 'imageFiles'>,
+  { fileName }: StoredSide,
+) {
+  const bytes = await imageFiles.readFile(fileName)
+  imageFiles.writeFile(fileName, bytes.slice(0, bytes.length / 2))
 }
 
 export function readStoredDocuments(services: FakeServices) {

@@ -1,6 +1,6 @@
 import { readSpecimenSide } from '@dev/specimens/read-specimen-file'
 import { createTestServices } from '@test/create-test-services'
-import { storeDocumentFixture } from '@test/document-fixtures'
+import { storeDocumentFixture, truncateSideFile } from '@test/document-fixtures'
 import { decodePixels, getMeanDifference, readImageMetadata } from '@test/image-pixels'
 import sharp from 'sharp'
 
@@ -59,6 +59,13 @@ describe('convertStoredSides', () => {
     imageFiles.writeFile(document.front.fileName, new Uint8Array(16))
 
     expect(await convertStoredSides(imageFiles, document, 'ID3')).toEqual({})
+  })
+
+  it('omits a truncated side', async () => {
+    const { imageFiles, document } = await storeDocument()
+    await truncateSideFile({ imageFiles }, document.front)
+
+    expect(Object.keys(await convertStoredSides(imageFiles, document, 'ID3'))).toEqual([])
   })
 
   it('rejects when an existing side cannot be read', async () => {

@@ -7,6 +7,7 @@ import type { FileStorage } from '@/services/file-storage'
 
 import { encodeJpeg } from './jpeg'
 import { decodeImage, ImageDecodeError, renderImage, runAndDispose } from './skia-image'
+import { readStoredJpeg } from './stored-jpeg'
 
 /** The B and C parameters of the cubic filter that keeps text sharpest. */
 const CATMULL_ROM_PARAMETERS = [0, 0.5] as const
@@ -36,8 +37,8 @@ export async function convertStoredSides(
 
   const convertedSides: Partial<EncodedSides> = {}
   for (const { name, fileName, orientation } of getDocumentSides(document)) {
-    if (!imageFiles.hasFile(fileName)) continue
-    const storedBytes = await imageFiles.readFile(fileName)
+    const storedBytes = await readStoredJpeg(imageFiles, fileName)
+    if (!storedBytes) continue
     try {
       const jpegBytes = resizeJpeg(storedBytes, getSideSizePx({ format, orientation }))
       convertedSides[name] = { jpegBytes, orientation }

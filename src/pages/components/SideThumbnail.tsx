@@ -1,13 +1,11 @@
-import { type ReactNode, useMemo } from 'react'
+import type { ReactNode } from 'react'
 
 import type { DocumentSide } from '@/domain/document'
 import type { Size } from '@/domain/geometry'
-import { getImageUri } from '@/pages/get-image-uri'
-import { useServices } from '@/services/services-context'
+import { useSideUri } from '@/pages/use-side-uri'
 import { SideImage } from '@/ui/SideImage'
 
 export function SideThumbnail({ side, maxSize }: { side: DocumentSide; maxSize: Size }): ReactNode {
-  const { imageFiles } = useServices()
-  const uri = useMemo(() => getImageUri(imageFiles, side.fileName), [imageFiles, side.fileName])
+  const uri = useSideUri(side)
   return <SideImage uri={uri} layout={side} maxSize={maxSize} isThumbnail />
 }

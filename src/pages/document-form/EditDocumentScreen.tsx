@@ -11,7 +11,7 @@ import {
 } from '@/domain/document'
 import { convertStoredSides } from '@/imaging/convert-stored-sides'
 import { DocumentNotFound } from '@/pages/components/DocumentNotFound'
-import { getImageUri } from '@/pages/get-image-uri'
+import { useSideUri } from '@/pages/use-side-uri'
 import type { RootNavigation, RootScreenProps } from '@/route-types'
 import { useServices } from '@/services/services-context'
 import { useDocument, useDocumentStore } from '@/store/stores-context'
@@ -27,6 +27,7 @@ function DocumentEditor({ document }: { document: WalletDocument }): ReactNode {
   const updateDocument = useDocumentStore(state => state.updateDocument)
   const form = useDocumentForm(document)
   const format = getFormatForType(useWatch({ control: form.control, name: 'type' }))
+  const sideUris = { front: useSideUri(document.front), back: useSideUri(document.back) }
   const hasSavedRef = useRef(false)
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
 
@@ -47,9 +48,9 @@ function DocumentEditor({ document }: { document: WalletDocument }): ReactNode {
       <DocumentForm
         form={form}
         title={t('documentForm.editTitle')}
-        sides={getDocumentSides(document).map(({ name, fileName, orientation }) => ({
+        sides={getDocumentSides(document).map(({ name, orientation }) => ({
           name,
-          uri: getImageUri(imageFiles, fileName),
+          uri: sideUris[name],
           layout: { format, orientation },
         }))}
         onSubmit={saveDetails}

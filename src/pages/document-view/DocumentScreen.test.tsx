@@ -1,6 +1,10 @@
 import { importCard, importSide, pickPhoto } from '@test/capture-actions'
 import { createTestServices } from '@test/create-test-services'
-import { readStoredDocuments, storeDocumentFixture } from '@test/document-fixtures'
+import {
+  readStoredDocuments,
+  storeDocumentFixture,
+  truncateSideFile,
+} from '@test/document-fixtures'
 import { renderApp } from '@test/render-app'
 import { pressButton, pressControl } from '@test/user-actions'
 import { openDocument, openWallet } from '@test/wallet-actions'
@@ -84,6 +88,16 @@ describe('the sides', () => {
     await fireEvent(image, 'error', { nativeEvent: { error: 'decoding failed' } })
 
     expect(screen.getByRole('button', { name: 'Rescan the front' })).toBeOnTheScreen()
+  })
+
+  it('offer a rescan when a file is truncated', async () => {
+    const services = await createTestServices()
+    await truncateSideFile(services, storeDocumentFixture(services).front)
+    await renderApp(services)
+
+    await pressButton(/^National ID/)
+
+    expect(await screen.findByRole('button', { name: 'Rescan the front' })).toBeOnTheScreen()
   })
 
   it('recover a missing image through a rescan', async () => {

@@ -4,9 +4,8 @@ import { View } from 'react-native'
 
 import { type DocumentSide, getDocumentSides } from '@/domain/document'
 import { DocumentNotFound } from '@/pages/components/DocumentNotFound'
-import { getImageUri } from '@/pages/get-image-uri'
+import { useSideUri } from '@/pages/use-side-uri'
 import type { RootScreenProps } from '@/route-types'
-import { useServices } from '@/services/services-context'
 import { useDocument } from '@/store/stores-context'
 import { ThemeScope } from '@/theme/ThemeScope'
 import { Screen } from '@/ui/Screen'
@@ -22,14 +21,14 @@ const IMAGE_MARGIN = 8
 
 function ZoomableSide({ side }: { side: DocumentSide }): ReactNode {
   const { t } = useTranslation()
-  const { imageFiles } = useServices()
+  const uri = useSideUri(side)
   const [size, handleLayout] = useLayoutSize()
   return (
     <View className='flex-1' onLayout={handleLayout}>
       {size && (
         <ZoomableView key={side.fileName} size={size}>
           <SideImage
-            uri={getImageUri(imageFiles, side.fileName)}
+            uri={uri}
             layout={side}
             maxSize={{ width: size.width - 2 * IMAGE_MARGIN, height: size.height }}
             label={t(`common.sideTitles.${side.name}`)}

@@ -6,8 +6,7 @@ import { Pressable, View } from 'react-native'
 import type { DocumentSide } from '@/domain/document'
 import { getSideSizeMm, type SideName } from '@/domain/document-format'
 import { fitRect, type Size } from '@/domain/geometry'
-import { getImageUri } from '@/pages/get-image-uri'
-import { useServices } from '@/services/services-context'
+import { useSideUri } from '@/pages/use-side-uri'
 import { Button } from '@/ui/Button'
 import { Icon } from '@/ui/Icon'
 import { SideImage } from '@/ui/SideImage'
@@ -23,7 +22,7 @@ interface SidePageProps {
 /** One side, or a placeholder that offers a rescan when its file is missing or corrupt. */
 export function SidePage({ side, maxSize, onOpen, onScan }: SidePageProps): ReactNode {
   const { t } = useTranslation()
-  const uri = getImageUri(useServices().imageFiles, side.fileName)
+  const uri = useSideUri(side)
   const [hasLoadFailed, setHasLoadFailed] = useState(false)
 
   if (uri === null || hasLoadFailed) {
