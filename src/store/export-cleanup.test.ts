@@ -41,8 +41,18 @@ function countFiles() {
 }
 
 describe('on iOS', () => {
-  it('deletes the file when the sheet closes', async () => {
+  it('keeps the file after shareFile resolves, since the sheet may still be open', async () => {
     await launchApp().shareFile()
+
+    expect(countFiles()).toBe(1)
+  })
+
+  it.each([false, true])('deletes the file on release when isDiskFull is %s', async isDiskFull => {
+    const app = launchApp()
+    await app.shareFile()
+    services.keyValueStorage.state.setState({ isDiskFull })
+
+    app.stores.exportStore.getState().releaseExports()
 
     expect(countFiles()).toBe(0)
   })
@@ -81,6 +91,15 @@ describe('on Android', () => {
     jest.advanceTimersByTime(10 * MINUTE_MS)
 
     expect(countFiles()).toBe(0)
+  })
+
+  it('keeps the file on release', async () => {
+    const app = launchApp()
+    await app.shareFile()
+
+    app.stores.exportStore.getState().releaseExports()
+
+    expect(countFiles()).toBe(1)
   })
 
   it('keeps the file for 9 minutes after a sheet that was open for 30', async () => {

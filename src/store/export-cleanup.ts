@@ -15,8 +15,8 @@ function getRemainingMs({ sharedAtMs }: ExportRecord, now: Date): number {
 }
 
 /**
- * Deletes each export once its share sheet has closed. An export with a record is retained for
- * `EXPORT_RETENTION_MS` more, or until its document is deleted.
+ * Deletes each export that is neither open nor recorded. A record lasts for `EXPORT_RETENTION_MS`,
+ * or until its document is deleted.
  */
 export function startExportCleanup(
   { appState, clock, exportFiles }: Services,

@@ -29,8 +29,13 @@ export interface ExportState {
   records: readonly ExportRecord[]
   /** The export that the share sheet is showing. */
   openExportId: string | null
-  /** Writes `file` and opens the share sheet. Resolves when the sheet closes. */
+  /** Writes `file`, opens the share sheet and records the export. */
   shareExport(documentId: string, file: ExportFile): Promise<void>
+  /**
+   * Removes the records, unless a receiver can still read the files. Call it when no sheet can be
+   * open: on iOS, cancelling an action such as Mail resolves `shareFile` and leaves the sheet open.
+   */
+  releaseExports(): void
   setRecords(records: readonly ExportRecord[]): void
 }
 
@@ -52,21 +57,28 @@ export function createExportStore({
 
       async shareExport(documentId, { fileName, mimeType, bytes }) {
         const id = randomUUID()
-        const shouldRetainFile = sharing.canReceiverReadLater()
         set({ openExportId: id })
         try {
           const fileUri = exportFiles.writeExport(id, fileName, bytes)
           // Saved before the sheet opens too, because the system may end the app while it is open.
-          if (shouldRetainFile) saveRecord(id, documentId)
+          saveRecord(id, documentId)
           await sharing.shareFile(fileUri, mimeType)
-          if (shouldRetainFile) saveRecord(id, documentId)
+          saveRecord(id, documentId)
         } finally {
           set({ openExportId: null })
         }
       },
 
+      releaseExports() {
+        if (!sharing.canReceiverReadLater()) get().setRecords([])
+      },
+
       setRecords(records) {
-        writeStoredValue(keyValueStorage, EXPORTS_KEY, records)
+        try {
+          writeStoredValue(keyValueStorage, EXPORTS_KEY, records)
+        } catch {
+          // The only consequence is that the next launch deletes an unrecorded export early.
+        }
         set({ records })
       },
     }

@@ -1,10 +1,10 @@
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 
 import { getDocumentSides, type WalletDocument } from '@/domain/document'
 import { DocumentNotFound } from '@/pages/components/DocumentNotFound'
 import type { RootScreenProps } from '@/route-types'
 import { createShareJobStore } from '@/store/share-job-store'
-import { useDocument } from '@/store/stores-context'
+import { useDocument, useStores } from '@/store/stores-context'
 
 import { ShareComposer } from './components/ShareComposer'
 import { SidesUnavailable } from './components/SidesUnavailable'
@@ -12,8 +12,14 @@ import { ShareJobContext } from './share-job-context'
 import { useSourceSides } from './use-source-sides'
 
 function ShareJob({ document }: { document: WalletDocument }): ReactNode {
+  const { exportStore } = useStores()
   const [jobStore] = useState(createShareJobStore)
   const sides = useSourceSides(document)
+
+  useEffect(() => {
+    return () => exportStore.getState().releaseExports()
+  }, [exportStore])
+
   if (sides?.length === 0) return <SidesUnavailable />
   return (
     <ShareJobContext value={jobStore}>
