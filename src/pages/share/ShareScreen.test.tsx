@@ -1,6 +1,6 @@
 import type { FakeServices } from '@dev/fakes/create-fake-services'
 import { createTestServices } from '@test/create-test-services'
-import { storeDocumentFixture } from '@test/document-fixtures'
+import { storeDocumentFixture, truncateSideFile } from '@test/document-fixtures'
 import { readImageMetadata } from '@test/image-pixels'
 import { renderApp } from '@test/render-app'
 import {
@@ -14,10 +14,12 @@ import {
   shareFile,
 } from '@test/share-actions'
 import { enterText, pressButton, pressControl, simulateBackground } from '@test/user-actions'
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { millisecondsInDay } from 'date-fns/constants'
 
 import * as stampedSideModule from '@/imaging/stamped-side'
+
+import * as exportFileModule from './create-export-file'
 
 const TWO_SIDES = { back: 'id-card-back' } as const
 
@@ -64,8 +66,8 @@ describe('unavailable images', () => {
     expect(await readImageMetadata(bytes)).toMatchObject({ width: 1011, height: 711 })
   })
 
-  it('offers nothing to share when the only file is corrupt', async () => {
-    services.imageFiles.writeFile(storeDocumentFixture(services).front.fileName, new Uint8Array(16))
+  it('offers nothing to share when the only file is truncated', async () => {
+    await truncateSideFile(services, storeDocumentFixture(services).front)
     await renderApp(services)
 
     await openComposer()
@@ -169,6 +171,25 @@ describe('rendering', () => {
   })
 })
 
+describe('a pending export', () => {
+  it('is not shared after the user has gone back to add a box', async () => {
+    let finishExport
+    const file = { fileName: 'copy.jpg', mimeType: 'image/jpeg', bytes: Uint8Array.of(1) }
+    jest
+      .spyOn(exportFileModule, 'createExportFile')
+      .mockReturnValue(new Promise(resolve => (finishExport = resolve)))
+    await renderFormatStep(services)
+    await pressButton('Share')
+
+    await pressButton('Go back')
+    await pressButton('Go back')
+    await pressButton('Add box')
+    await act(async () => finishExport(file))
+
+    expect(services.exportFiles.listExportIds()).toEqual([])
+  })
+})
+
 describe('image export', () => {
   it('stacks both sides in one image', async () => {
     await renderFormatStep(services, TWO_SIDES)
@@ -210,6 +231,15 @@ describe('image export', () => {
     await receiveSharedFile(services)
 
     expect(writeSpy).toHaveBeenCalledTimes(1)
+  })
+
+  it('deletes the temporary file when the composer closes', async () => {
+    await renderFormatStep(services)
+    await shareFile(services)
+
+    await pressButton('Done')
+
+    await waitFor(() => expect(services.exportFiles.listExportIds()).toEqual([]))
   })
 
   it('shows an error when the share sheet cannot open', async () => {

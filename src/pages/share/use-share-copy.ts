@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react'
+import { type RefObject, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { PaperSize } from '@/domain/paper-size'
@@ -53,6 +53,17 @@ function useRequestPdfAccess(): () => Promise<boolean> {
   }
 }
 
+function useIsMountedRef(): RefObject<boolean> {
+  const isMountedRef = useRef(false)
+  useEffect(() => {
+    isMountedRef.current = true
+    return () => {
+      isMountedRef.current = false
+    }
+  }, [])
+  return isMountedRef
+}
+
 export function useShareCopy(
   { documentId, purpose, stampDate, stampedSides }: StampedCopy,
   paperSize: PaperSize,
@@ -64,6 +75,7 @@ export function useShareCopy(
   const markShared = useShareJob(job => job.markShared)
   const [pendingTarget, setPendingTarget] = useState<ExportTarget | null>(null)
   const isSharingRef = useRef(false)
+  const isMountedRef = useIsMountedRef()
 
   async function shareCopy(target: ExportTarget): Promise<void> {
     if (!stampedSides || isSharingRef.current) return
@@ -71,11 +83,10 @@ export function useShareCopy(
     setPendingTarget(target)
     try {
       if (target.format === 'pdf' && !(await requestPdfAccess())) return
-      const file = await createExportFile(
-        stampedSides,
-        { purpose, stampDate, ...target },
-        paperSize,
-      )
+      const request = { purpose, stampDate, ...target }
+      const file = await createExportFile(stampedSides, request, paperSize)
+      // A user who left the step in the meantime may have added redactions that `file` lacks.
+      if (!isMountedRef.current) return
       await exportStore.getState().shareExport(documentId, file)
       markShared()
     } catch (error) {
