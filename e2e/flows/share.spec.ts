@@ -1,6 +1,7 @@
 import { expect, type Locator } from '@playwright/test'
 
 import { test } from '../support/fixtures'
+import type { PreviewPage } from '../support/preview-page'
 import {
   dragAcrossArea,
   expectBlackArea,
@@ -47,6 +48,11 @@ async function pinchToZoom(target: Locator) {
   await sendTouches('touchEnd', [])
 }
 
+async function doubleTapContinue(preview: PreviewPage) {
+  await preview.app.getByRole('button', { name: 'Continue' }).dblclick()
+  await preview.waitForStableDom()
+}
+
 test.use({ hasTouch: true })
 
 test.beforeEach(async ({ preview }) => {
@@ -89,6 +95,30 @@ test('exports a box that was drawn backwards, moved and resized', async ({ previ
   await dragAcrossArea(preview, { x: 0.7, y: 0.6, width: 0.2, height: 0.1 })
 
   expectBlackArea((await shareImage(preview)).image, { x: 0.4, y: 0.4, width: 0.5, height: 0.3 })
+})
+
+test('stops at the back after a double tap on Continue', async ({ preview }) => {
+  await doubleTapContinue(preview)
+
+  await expect(preview.app.getByRole('img', { name: 'Back side' })).toBeVisible()
+})
+
+test('stops at the preview after a double tap on Continue', async ({ preview }) => {
+  await preview.pressButton('Continue')
+
+  await doubleTapContinue(preview)
+
+  await preview.expectText('This is what they get')
+})
+
+test('opens no share sheet after a double tap on Continue', async ({ preview }) => {
+  await preview.pressButton('Continue')
+  await preview.pressButton('Continue')
+
+  await doubleTapContinue(preview)
+
+  await preview.expectText('How do you want to send it?')
+  await expect(preview.systemSheet).toBeHidden()
 })
 
 test('zooms the stamp preview', async ({ preview }) => {

@@ -92,3 +92,21 @@ test('expired document, discarding, and corrupt images', async ({ preview }) => 
   await openComposer(preview)
   await preview.inspectScreen('share-unavailable')
 })
+
+test('damaged back, and a failure to render', async ({ preview }) => {
+  await preview.installApp()
+  await Promise.all([
+    preview.page.waitForEvent('load'),
+    preview.pressControlButton('Truncate the back images'),
+  ])
+  await openComposer(preview)
+  await preview.expectText('so only the front is shared')
+  await preview.inspectScreen('share-damaged-back')
+
+  // The stamp's font loads on the first render.
+  await preview.page.route(/NotoSans_700Bold/, route => route.fulfill({ body: 'not a font' }))
+  await selectPurpose(preview)
+  await preview.pressButton('Continue')
+  await preview.expectText('Couldn’t make the copy')
+  await preview.inspectScreen('share-render-failed')
+})

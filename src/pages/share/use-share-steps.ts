@@ -9,10 +9,15 @@ import { hasUnsharedWork } from '@/store/share-job-store'
 import { useShareJob } from './share-job-context'
 
 /** Each side is a step of its own, so that no side reaches the preview unseen. */
-export type ShareStep = 'purpose' | SideName | 'preview' | 'format'
+type ShareStep = 'purpose' | SideName | 'preview' | 'format'
 
-interface ShareSteps extends ReturnType<typeof useFlowExit> {
+/** The progress bar counts both sides as one step. */
+const STEP_NUMBERS = { purpose: 1, front: 2, back: 2, preview: 3, format: 4 }
+
+export interface ShareSteps extends ReturnType<typeof useFlowExit> {
   step: ShareStep
+  stepNumber: number
+  stepCount: number
   setStep(step: ShareStep): void
   goToNextStep(): void
 }
@@ -35,5 +40,12 @@ export function useShareSteps(sideNames: readonly SideName[]): ShareSteps {
     navigation.setOptions({ gestureEnabled: !isRedactionStep })
   }, [isRedactionStep, navigation])
 
-  return { ...flowExit, step, setStep, goToNextStep: () => setStep(steps[stepIndex + 1] ?? step) }
+  return {
+    ...flowExit,
+    step,
+    stepNumber: STEP_NUMBERS[step],
+    stepCount: STEP_NUMBERS.format,
+    setStep,
+    goToNextStep: () => setStep(steps[stepIndex + 1] ?? step),
+  }
 }

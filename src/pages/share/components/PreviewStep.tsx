@@ -6,11 +6,11 @@ import type { Size } from '@/domain/geometry'
 import { arrangeSides, fitArrangement, getPageDirection } from '@/domain/side-arrangement'
 import type { StampedSide } from '@/imaging/stamped-side'
 import { ANIMATION_DURATIONS_MS, SCREEN_PADDING } from '@/theme/dimensions'
+import { Button } from '@/ui/Button'
 import { useLayoutSize } from '@/ui/use-layout-size'
 import { ZoomableView } from '@/ui/ZoomableView'
 
 import type { LoadedSide } from '../use-source-sides'
-import { ContinueButton } from './ContinueButton'
 import { StampAnimation } from './StampAnimation'
 import { StepLayout } from './StepLayout'
 
@@ -57,7 +57,13 @@ export function PreviewStep({
     <StepLayout
       title={t('share.preview.title')}
       subtitle={t('share.preview.subtitle')}
-      footer={<ContinueButton isLoading={stampedSides === null} onPress={onContinue} />}
+      footer={
+        <Button
+          label={t('common.continue')}
+          isLoading={stampedSides === null}
+          onPress={onContinue}
+        />
+      }
     >
       <View className='-mx-4 min-h-[240px] flex-1' onLayout={handleLayout}>
         {viewSize && (

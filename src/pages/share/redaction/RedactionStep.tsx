@@ -2,10 +2,10 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { SideName } from '@/domain/document-format'
+import { Button } from '@/ui/Button'
 import { Notice } from '@/ui/Notice'
 import { SegmentedControl } from '@/ui/SegmentedControl'
 
-import { ContinueButton } from '../components/ContinueButton'
 import { StepLayout } from '../components/StepLayout'
 import { useShareJob } from '../share-job-context'
 import { useIsShortScreen } from '../use-is-short-screen'
@@ -47,7 +47,8 @@ export function RedactionStep({
     <StepLayout
       title={t('share.redaction.title')}
       subtitle={isShortScreen ? t('share.redaction.combinedHint') : gestureHint}
-      footer={<ContinueButton key={side.name} onPress={onContinue} />}
+      // The key drops a second tap that hit the front's button before the back was drawn.
+      footer={<Button key={side.name} label={t('common.continue')} onPress={onContinue} />}
     >
       {hasTwoSides && (
         <SegmentedControl
