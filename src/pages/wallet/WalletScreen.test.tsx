@@ -1,3 +1,4 @@
+import { importCard } from '@test/capture-actions'
 import { createTestServices } from '@test/create-test-services'
 import { storeDocumentFixture } from '@test/document-fixtures'
 import { endProEntitlement, storeProEntitlement } from '@test/pro-fixtures'
@@ -100,6 +101,18 @@ describe('the document list', () => {
     await simulateBackground(services, millisecondsInDay)
 
     expect(screen.getByText('Expired yesterday')).toBeOnTheScreen()
+  })
+
+  it('shows a document that was added during a search', async () => {
+    const services = await openWallet({ title: 'Gym' })
+    await searchWallet('library')
+
+    await importCard(services)
+    await pressButton('Save')
+    await screen.findByRole('button', { name: 'Share a copy' })
+    await pressButton('Go back')
+
+    expect(getListedTitles()).toEqual(['ID card', 'Gym'])
   })
 
   it('renders only the rows near the viewport', async () => {

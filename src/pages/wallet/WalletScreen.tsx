@@ -22,6 +22,7 @@ export function WalletScreen(): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation<RootNavigation>()
   const documentCount = useDocumentStore(state => state.documents.length)
+  const lastAddedId = useDocumentStore(state => state.documents.at(-1)?.id)
   const isPro = useIsPro()
   const requirePro = useRequirePro()
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false)
@@ -57,7 +58,8 @@ export function WalletScreen(): ReactNode {
         <EmptyWallet notices={notices} onAdd={startCapture} />
       ) : (
         <>
-          <DocumentList notices={notices} />
+          {/* The key clears a search that would hide a new document. */}
+          <DocumentList key={lastAddedId} notices={notices} />
           <AdBanner />
         </>
       )}
