@@ -19,13 +19,13 @@ export function getMaxCardLevel(copy: RgbaImage, area: Rect) {
   return Math.max(...new Set(channelValues))
 }
 
-/** Returns the share of the first card's middle that has the red tint of the stamp. */
+/** Returns the fraction of the first card's middle that has the red tint of the stamp. */
 export function getWatermarkRatio(copy: RgbaImage) {
   const pixels = getCardPixels(copy, { x: 0.35, y: 0.35, width: 0.3, height: 0.25 })
   return pixels.filter(([red, green]) => red > green + 25).length / pixels.length
 }
 
-/** Returns the share of light pixels in the dark band below the first card. */
+/** Returns the fraction of light pixels in the dark band below the first card. */
 export function getFooterTextRatio(copy: RgbaImage) {
   const pixels = getCardPixels(copy, { x: 0, y: 1, width: 1, height: 0.11 })
   return pixels.filter(([red]) => red > 128).length / pixels.length

@@ -62,7 +62,7 @@ export function getStampedSizePx(layout: SideLayout): Size {
   return { width, height: height + Math.min(footerHeight, MAX_FOOTER_HEIGHT_PX) }
 }
 
-/** Returns the share of a stamped image's height that lies above the footer band. */
+/** Returns the fraction of a stamped image's height that lies above the footer band. */
 export function getSideHeightRatio(layout: SideLayout): number {
   return getSideSizePx(layout).height / getStampedSizePx(layout).height
 }

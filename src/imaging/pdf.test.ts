@@ -86,12 +86,17 @@ describe('createPdf', () => {
     ).toBeNull()
   })
 
-  it('embeds the stamped JPEG unchanged, as its only image', async () => {
+  it('embeds the stamped JPEG unchanged', async () => {
     const side = await createSide(CARD)
 
     const pdfBuffer = Buffer.from(await createPdfFixture([side]))
 
     expect(pdfBuffer.includes(Buffer.from(side.stampedJpegBytes))).toBe(true)
+  })
+
+  it('embeds only one image for a side', async () => {
+    const pdfBuffer = Buffer.from(await createPdfFixture([await createSide(CARD)]))
+
     expect(pdfBuffer.toString('latin1').match(/\/Subtype \/Image/g)).toHaveLength(1)
   })
 })

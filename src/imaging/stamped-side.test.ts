@@ -40,7 +40,7 @@ function listColors(pixels: number[][]) {
   return [...new Set(pixels.map(pixel => pixel.join()))]
 }
 
-/** Returns the share of `area` that differs visibly from the grey `backgroundLevel`. */
+/** Returns the fraction of `area` that differs visibly from the grey `backgroundLevel`. */
 function getMarkedRatio(image: RgbaImage, area: Redaction, backgroundLevel: number) {
   const pixels = getAreaPixels(image, area)
   const isMarked = (value: number) => value < backgroundLevel - 40 || value > backgroundLevel + 40

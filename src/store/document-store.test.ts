@@ -133,7 +133,7 @@ describe.each([
 })
 
 describe('a damaged key-value file', () => {
-  it('costs no image when it is empty', () => {
+  it('causes no image deletion when it is empty', () => {
     const { storage } = createWallet(2)
     storage.keyValueStorage.state.setState({ values: new Map() })
 
@@ -142,7 +142,7 @@ describe('a damaged key-value file', () => {
     expect(storage.imageFiles.listFileNames()).toHaveLength(4)
   })
 
-  it('costs no image when a journal entry holds no document id', () => {
+  it('causes no image deletion when a journal entry holds no document id', () => {
     const { storage, documents } = createWallet(1)
     storage.keyValueStorage.setValue(`journal:${documents[0].front.fileName}`, '\u0000\u0000')
 

@@ -56,8 +56,9 @@ describe('the sides', () => {
 
   it('select the back’s thumbnail after a swipe', async () => {
     await openDocument({ back: 'id-card-back' })
+    const [pager] = screen.container.queryAll(element => element.props.pagingEnabled)
 
-    await fireEvent.scroll(getFrontButton(), {
+    await fireEvent.scroll(pager, {
       nativeEvent: { contentOffset: { x: SCREEN_WIDTH, y: 0 } },
     })
 

@@ -5,18 +5,18 @@ import { type AccessibilityActionEvent, AccessibilityInfo, View } from 'react-na
 import { moveRedaction, type Redaction, resizeRedaction } from '@/domain/redaction'
 import { deleteRedaction, replaceRedaction, type SideRedactions } from '@/domain/side-redactions'
 
-/** In fractions of the side's size. */
-const STEP = 0.03
+/** The change per action, as a fraction of the side's size. */
+const STEP_FRACTION = 0.03
 
 const ADJUSTMENTS = [
-  { name: 'moveLeft', adjust: moveRedaction, offset: { x: -STEP, y: 0 } },
-  { name: 'moveRight', adjust: moveRedaction, offset: { x: STEP, y: 0 } },
-  { name: 'moveUp', adjust: moveRedaction, offset: { x: 0, y: -STEP } },
-  { name: 'moveDown', adjust: moveRedaction, offset: { x: 0, y: STEP } },
-  { name: 'increaseWidth', adjust: resizeRedaction, offset: { x: STEP, y: 0 } },
-  { name: 'decreaseWidth', adjust: resizeRedaction, offset: { x: -STEP, y: 0 } },
-  { name: 'increaseHeight', adjust: resizeRedaction, offset: { x: 0, y: STEP } },
-  { name: 'decreaseHeight', adjust: resizeRedaction, offset: { x: 0, y: -STEP } },
+  { name: 'moveLeft', adjust: moveRedaction, offset: { x: -STEP_FRACTION, y: 0 } },
+  { name: 'moveRight', adjust: moveRedaction, offset: { x: STEP_FRACTION, y: 0 } },
+  { name: 'moveUp', adjust: moveRedaction, offset: { x: 0, y: -STEP_FRACTION } },
+  { name: 'moveDown', adjust: moveRedaction, offset: { x: 0, y: STEP_FRACTION } },
+  { name: 'increaseWidth', adjust: resizeRedaction, offset: { x: STEP_FRACTION, y: 0 } },
+  { name: 'decreaseWidth', adjust: resizeRedaction, offset: { x: -STEP_FRACTION, y: 0 } },
+  { name: 'increaseHeight', adjust: resizeRedaction, offset: { x: 0, y: STEP_FRACTION } },
+  { name: 'decreaseHeight', adjust: resizeRedaction, offset: { x: 0, y: -STEP_FRACTION } },
 ] as const
 
 interface AccessibleRedactionProps {
