@@ -6,15 +6,16 @@ import type { Point } from '@/domain/geometry'
 
 import { createPaint, type PaintStyle } from './paint'
 
-const FONT_MODULES = {
-  regular: '@expo-google-fonts/noto-sans/500Medium/NotoSans_500Medium.ttf',
-  bold: '@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf',
-  italic: '@expo-google-fonts/noto-sans/900Black_Italic/NotoSans_900Black_Italic.ttf',
-  mono: '@expo-google-fonts/noto-sans-mono/500Medium/NotoSansMono_500Medium.ttf',
+const FONT_PATHS = {
+  regular: require.resolve('@expo-google-fonts/noto-sans/500Medium/NotoSans_500Medium.ttf'),
+  bold: require.resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
+  italic:
+    require.resolve('@expo-google-fonts/noto-sans/900Black_Italic/NotoSans_900Black_Italic.ttf'),
+  mono: require.resolve('@expo-google-fonts/noto-sans-mono/500Medium/NotoSansMono_500Medium.ttf'),
 }
 const ALIGNMENT_OFFSET_RATIOS = { left: 0, center: 0.5, right: 1 }
 
-type FontName = keyof typeof FONT_MODULES
+type FontName = keyof typeof FONT_PATHS
 
 /** `x` is the alignment anchor and `y` the baseline. */
 interface TextStyle extends PaintStyle, Point {
@@ -27,7 +28,7 @@ interface TextStyle extends PaintStyle, Point {
 const typefaces: Partial<Record<FontName, Typeface | null>> = {}
 
 function loadTypeface(fontName: FontName): Typeface | null {
-  const bytes = new Uint8Array(readFileSync(require.resolve(FONT_MODULES[fontName])))
+  const bytes = new Uint8Array(readFileSync(FONT_PATHS[fontName]))
   return CanvasKit.Typeface.MakeTypefaceFromData(bytes.buffer)
 }
 
