@@ -5,7 +5,7 @@ import { createSkiaImage } from '@/imaging/skia-image'
 import type { RgbaImage } from '@/services/card-scanner'
 
 /** A Skia canvas still draws its queued frames after it unmounts. */
-const DISPOSE_DELAY_MS = 1000
+const DISPOSE_DELAY_MS = 400
 
 /** Returns a copy of `photo` for drawing, which is valid while the component is mounted. */
 export function useSkiaImage(photo: RgbaImage): SkImage {
