@@ -4,6 +4,8 @@ import path from 'node:path'
 
 import privateDirectory from '@/platform/private-directory.json'
 
+const INFO_PLIST_PATH = 'Stampfold/Info.plist'
+
 const EXPECTED_USAGE_KEYS = [
   'NSCameraUsageDescription', // Scanner
   'NSFaceIDUsageDescription', // App lock
@@ -17,7 +19,7 @@ function readPlistKeys(filePath: string): string[] {
 }
 
 export function checkIosPermissions(iosDirectory: string): void {
-  const infoKeys = readPlistKeys(path.join(iosDirectory, 'Stampfold/Info.plist'))
+  const infoKeys = readPlistKeys(path.join(iosDirectory, INFO_PLIST_PATH))
   assert.deepEqual(
     infoKeys.filter(key => key.endsWith('UsageDescription')).sort(),
     EXPECTED_USAGE_KEYS,
@@ -41,8 +43,16 @@ export function checkIosBackupExclusion(iosDirectory: string): void {
   assert.match(
     readFileSync(path.join(iosDirectory, 'Stampfold/AppDelegate.swift'), 'utf8'),
     new RegExp(
-      `didFinishLaunchingWithOptions.*"${privateDirectory.name}".*isExcludedFromBackup = true.*startReactNative`,
+      `didFinishLaunchingWithOptions.*"${privateDirectory.name}".*isExcludedFromBackup = true.*ExpoReactNativeFactory\\(`,
       's',
     ),
+  )
+}
+
+/** An app that is built with Xcode 27 or later crashes at launch without a scene manifest. */
+export function checkIosSceneManifest(iosDirectory: string): void {
+  assert.ok(
+    readPlistKeys(path.join(iosDirectory, INFO_PLIST_PATH)).includes('UIApplicationSceneManifest'),
+    'Info.plist lacks UIApplicationSceneManifest',
   )
 }

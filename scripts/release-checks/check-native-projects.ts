@@ -4,7 +4,11 @@ import path from 'node:path'
 
 import { type AutolinkedLibrary, listAutolinkedLibraries } from './autolinking'
 import { checkAndroidBackupRules, checkAndroidPermissions } from './check-android-project'
-import { checkIosBackupExclusion, checkIosPermissions } from './check-ios-project'
+import {
+  checkIosBackupExclusion,
+  checkIosPermissions,
+  checkIosSceneManifest,
+} from './check-ios-project'
 import { createOutputDirectory, REPOSITORY_ROOT, runExpoCommand } from './expo-cli'
 
 const LOCAL_MODULE_NAMES = ['card-scanner', 'store-billing']
@@ -44,6 +48,9 @@ async function checkNativeProjects(): Promise<void> {
   await checkAndroidPermissions(androidAppDirectory, androidLibraries)
   checkIosPermissions(iosDirectory)
   console.log('Permissions, usage descriptions and entitlements match the expected lists.')
+
+  checkIosSceneManifest(iosDirectory)
+  console.log('The iOS app uses the scene life cycle.')
 
   checkLocalModules('android', androidLibraries)
   checkLocalModules('ios', listAutolinkedLibraries('ios'))
