@@ -11,5 +11,6 @@ export function createDeviceBackButton(): BackButton {
       })
       return () => subscription.remove()
     },
+    exitApp: () => BackHandler.exitApp(),
   }
 }

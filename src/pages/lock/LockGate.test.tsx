@@ -82,6 +82,14 @@ describe('LockGate', () => {
     expect(services.screenPrivacy.state.getState().isProtectionEnabled).toBe(true)
   })
 
+  it('exits the app on the Android back button', async () => {
+    const services = await renderLockedApp()
+
+    services.backButton.simulatePress()
+
+    expect(services.backButton.state.getState().hasExitedApp).toBe(true)
+  })
+
   it('does not prompt again when the prompt itself backgrounds the app', async () => {
     const services = await renderLockedApp()
 

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useServices } from '@/services/services-context'
 import { useAppStatus } from '@/services/use-app-status'
 import { useLockStore } from '@/store/stores-context'
 import { AppIcon } from '@/ui/AppIcon'
@@ -25,12 +26,13 @@ export function PrivacyCover(): ReactNode {
 
 export function LockScreen(): ReactNode {
   const { t } = useTranslation()
+  const { backButton } = useServices()
   const authenticateUser = useLockStore(state => state.authenticateUser)
   const shouldPrompt = useLockStore(state => state.shouldPrompt)
   const isAppActive = useAppStatus() === 'active'
   const hasFailed = useLockStore(state => state.hasAuthenticationFailed)
   // The back button must not navigate the screens behind the lock.
-  useBackButton(true, () => {})
+  useBackButton(true, backButton.exitApp)
 
   async function unlockApp(): Promise<void> {
     const result = await authenticateUser(t('lock.prompt'))
