@@ -72,6 +72,7 @@ test('PDF gate, with a portrait badge', async ({ preview }) => {
   await preview.setControl('Ads', 'grant')
   await preview.pressButton('Watch ad')
   await downloadSharedFile(preview)
+  await preview.app.getByRole('alert').waitFor({ state: 'hidden' })
   await preview.inspectScreen('share-pdf-unlocked')
 })
 

@@ -7,6 +7,7 @@ import { clsx } from 'tailwind-variants/lite'
 import type { DocumentSide } from '@/domain/document'
 import { getSideSizeMm } from '@/domain/document-format'
 import { SideThumbnail } from '@/pages/components/SideThumbnail'
+import { MAX_COMPACT_FONT_SCALE } from '@/theme/typography'
 import { Icon } from '@/ui/Icon'
 import { Text } from '@/ui/Text'
 
@@ -58,12 +59,21 @@ export function SidePicker({
           className='min-h-11 flex-row items-center gap-1 rounded-lg border border-dashed border-muted/50 px-2.5 active:opacity-60'
         >
           <Icon icon={PlusIcon} color='primary' size={14} weight='bold' />
-          <Text variant='captionStrong' color='primary'>
+          <Text
+            variant='captionStrong'
+            color='primary'
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {t('common.sides.back')}
           </Text>
         </Pressable>
       )}
-      <Text variant='caption' color='muted' className='flex-1 text-right'>
+      <Text
+        variant='caption'
+        color='muted'
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        className='flex-1 text-right'
+      >
         {t(`common.sides.${selectedSide.name}`)} · {t('common.sizeMm', { width, height })}
       </Text>
     </View>

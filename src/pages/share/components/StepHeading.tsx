@@ -3,10 +3,10 @@ import { AccessibilityInfo, View } from 'react-native'
 
 import { Text } from '@/ui/Text'
 
-import { useIsShortScreen } from '../use-is-short-screen'
+import { useIsCompactLayout } from '../use-is-compact-layout'
 
 export function StepHeading({ title, subtitle }: { title: string; subtitle: string }): ReactNode {
-  const isShortScreen = useIsShortScreen()
+  const isCompact = useIsCompactLayout()
   // Steps replace each other within one screen, which a screen reader would not announce.
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title)
@@ -14,10 +14,10 @@ export function StepHeading({ title, subtitle }: { title: string; subtitle: stri
 
   return (
     <View className='gap-0.5 pt-1.5'>
-      <Text role='heading' variant={isShortScreen ? 'heading' : 'title'}>
+      <Text role='heading' variant={isCompact ? 'heading' : 'title'}>
         {title}
       </Text>
-      <Text variant={isShortScreen ? 'caption' : 'body'} color='muted'>
+      <Text variant={isCompact ? 'caption' : 'body'} color='muted'>
         {subtitle}
       </Text>
     </View>

@@ -8,7 +8,7 @@ import { SegmentedControl } from '@/ui/SegmentedControl'
 
 import { StepLayout } from '../components/StepLayout'
 import { useShareJob } from '../share-job-context'
-import { useIsShortScreen } from '../use-is-short-screen'
+import { useIsCompactLayout } from '../use-is-compact-layout'
 import type { LoadedSide } from '../use-source-sides'
 import { RedactionEditor } from './RedactionEditor'
 
@@ -27,7 +27,7 @@ export function RedactionStep({
   onContinue,
 }: RedactionStepProps): ReactNode {
   const { t } = useTranslation()
-  const isShortScreen = useIsShortScreen()
+  const isCompact = useIsCompactLayout()
   const sideStates = useShareJob(job => job.sides)
   const isBackIncluded = useShareJob(job => job.isBackIncluded)
   const hasTwoSides = sideNames.length === 2
@@ -46,7 +46,7 @@ export function RedactionStep({
   return (
     <StepLayout
       title={t('share.redaction.title')}
-      subtitle={isShortScreen ? t('share.redaction.combinedHint') : gestureHint}
+      subtitle={isCompact ? t('share.redaction.combinedHint') : gestureHint}
       // The key drops a second tap that hit the front's button before the back was drawn.
       footer={<Button key={side.name} label={t('common.continue')} onPress={onContinue} />}
     >
@@ -63,7 +63,7 @@ export function RedactionStep({
         side={side}
         canExclude={hasTwoSides && side.name === 'back'}
       />
-      {!isShortScreen && <Notice message={t('share.redaction.codeHint')} />}
+      {!isCompact && <Notice message={t('share.redaction.codeHint')} />}
     </StepLayout>
   )
 }

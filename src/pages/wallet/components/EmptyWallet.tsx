@@ -3,7 +3,7 @@ import { ScanIcon } from 'phosphor-react-native/src/icons/Scan'
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { PixelRatio, ScrollView, View } from 'react-native'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
 import { clampNumber } from '@/domain/geometry'
@@ -28,7 +28,7 @@ interface EmptyWalletProps {
 export function EmptyWallet({ notices, onAdd }: EmptyWalletProps): ReactNode {
   const { t } = useTranslation()
   const illustrationHeight = clampNumber(
-    useSafeAreaFrame().height - RESERVED_HEIGHT,
+    useSafeAreaFrame().height - RESERVED_HEIGHT * PixelRatio.getFontScale(),
     MIN_ILLUSTRATION_HEIGHT,
     MAX_ILLUSTRATION_HEIGHT,
   )
