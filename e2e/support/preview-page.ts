@@ -62,7 +62,7 @@ export class PreviewPage {
     if (outputDirectory) {
       await this.page.screenshot({
         path: path.join(outputDirectory, test.info().project.name, `${name}.png`),
-        style: '.panel-toggle, .__expo_fast_refresh { visibility: hidden }',
+        style: '.panel-toggle, .__expo_fast_refresh { display: none !important }',
       })
     }
     expect.soft(await this.findSeriousViolations(), `axe violations on ${name}`).toEqual([])
