@@ -1,7 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './src/theme/global.css',
-  inlineRem: 16,
+const config = getDefaultConfig(__dirname)
+
+// Evaluates each module on first use, so that a launch skips Skia, the camera and most screens.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
 })
+
+module.exports = withNativeWind(config, { input: './src/theme/global.css', inlineRem: 16 })

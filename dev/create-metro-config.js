@@ -9,6 +9,10 @@ function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot)
   config.watchFolders = [REPOSITORY_ROOT]
   config.resolver.assetExts.push('wasm')
+  // A phone evaluates modules on first use, as in a release. In a browser that breaks `import()`.
+  config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
+    transform: { experimentalImportSupport: true, inlineRequires: platform !== 'web' },
+  })
   return withNativeWind(config, {
     input: path.join(REPOSITORY_ROOT, 'src/theme/global.css'),
     configPath: path.join(REPOSITORY_ROOT, 'tailwind.config.js'),

@@ -23,8 +23,6 @@ import { ToastHost } from '@/ui/Toast'
 
 import { Routes } from './routes'
 
-void SplashScreen.preventAutoHideAsync()
-
 function AppContent(): ReactNode {
   const recordError = useRecordError()
   const appearance = useSettingsStore(state => state.settings.appearance)
