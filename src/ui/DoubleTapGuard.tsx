@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react'
 import { StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 
-const DOUBLE_TAP_INTERVAL_MS = 300
+const DOUBLE_TAP_INTERVAL_MS = 400
 const FOOTER_HEIGHT = 120
 
 /**
