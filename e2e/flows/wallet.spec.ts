@@ -2,15 +2,10 @@ import { expect } from '@playwright/test'
 
 import { importCard } from '../support/capture-actions'
 import { test } from '../support/fixtures'
+import { restartApp } from '../support/restart-actions'
 
 function getField(preview, name) {
   return preview.app.getByRole('textbox', { name })
-}
-
-async function restartApp(preview) {
-  const pageLoad = preview.page.waitForEvent('load')
-  await preview.pressControlButton('Restart the app')
-  await pageLoad
 }
 
 test('a new document survives a restart', async ({ preview }) => {
@@ -55,6 +50,17 @@ test('a deleted document stays deleted after a restart', async ({ preview }) => 
 
   await preview.expectText('My passport')
   await expect(preview.app.getByText('National ID')).toHaveCount(0)
+})
+
+test('a double tap on "Remove the back" does not confirm the removal', async ({ preview }) => {
+  await preview.installApp()
+  await preview.pressButton(/^National ID/)
+  await preview.pressButton('More actions')
+
+  await preview.app.getByRole('button', { name: 'Remove the back' }).dblclick()
+  await preview.pressButton('Cancel')
+
+  await expect(preview.app.getByRole('radio', { name: 'Back' })).toBeVisible()
 })
 
 test('a thumbnail scrolls to its side', async ({ preview }) => {

@@ -1,5 +1,6 @@
 import { importCard } from '../support/capture-actions'
 import { test } from '../support/fixtures'
+import { restartApp } from '../support/restart-actions'
 
 test('document view and its sheets', async ({ preview }) => {
   await preview.installApp()
@@ -35,7 +36,7 @@ test('documents of other shapes and states', async ({ preview }) => {
     await preview.pressButton('Go back')
   }
 
-  await preview.pressControlButton('Corrupt the image files')
+  await restartApp(preview, 'Corrupt the image files')
   await preview.pressButton(/^National ID/)
   await preview.expectText('This image is missing or damaged.')
   await preview.inspectScreen('document-corrupt')

@@ -1,6 +1,7 @@
 import { ID_CARD_NUMBER_AREA } from '@dev/specimens/specimen-catalog'
 
 import { test } from '../support/fixtures'
+import { restartApp } from '../support/restart-actions'
 import {
   continueToFormatStep,
   downloadSharedFile,
@@ -86,20 +87,14 @@ test('expired document, discarding, and corrupt images', async ({ preview }) => 
   await preview.pressButton('Close')
   await preview.inspectScreen('share-discard')
 
-  await Promise.all([
-    preview.page.waitForEvent('load'),
-    preview.pressControlButton('Corrupt the image files'),
-  ])
+  await restartApp(preview, 'Corrupt the image files')
   await openComposer(preview)
   await preview.inspectScreen('share-unavailable')
 })
 
 test('damaged back, and a failure to render', async ({ preview }) => {
   await preview.installApp()
-  await Promise.all([
-    preview.page.waitForEvent('load'),
-    preview.pressControlButton('Truncate the back images'),
-  ])
+  await restartApp(preview, 'Truncate the back images')
   await openComposer(preview)
   await preview.expectText('so only the front is shared')
   await preview.inspectScreen('share-damaged-back')

@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures'
+import { restartApp } from '../support/restart-actions'
 
 test('empty wallet', async ({ preview }) => {
   await preview.installApp('empty')
@@ -27,9 +28,9 @@ test('wallet with every expiry state, then with damaged storage', async ({ previ
   await preview.page.mouse.wheel(0, 1000)
   await preview.inspectScreen('wallet-large-end')
 
-  await preview.pressControlButton('Add an unreadable record')
+  await restartApp(preview, 'Add an unreadable record')
   await preview.expectText('1 document can’t be opened')
-  await preview.pressControlButton('Corrupt the image files')
+  await restartApp(preview, 'Corrupt the image files')
   await preview.app.getByLabel('Image unavailable').first().waitFor()
   await preview.inspectScreen('wallet-damaged')
 })

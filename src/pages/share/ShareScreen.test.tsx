@@ -2,6 +2,7 @@ import type { FakeServices } from '@dev/fakes/create-fake-services'
 import { createTestServices } from '@test/create-test-services'
 import { storeDocumentFixture, truncateSideFile } from '@test/document-fixtures'
 import { readImageMetadata } from '@test/image-pixels'
+import { answerAuthenticationPrompt, renderUnlockedApp } from '@test/lock-actions'
 import { renderApp } from '@test/render-app'
 import {
   continueToFormatStep,
@@ -107,6 +108,18 @@ describe('navigation', () => {
     await pressButton('Continue')
 
     expect(screen.getByRole('button', { name: /^Box 1/ })).toBeOnTheScreen()
+  })
+
+  it('keeps the boxes while the app is locked', async () => {
+    services = await renderUnlockedApp()
+    await openComposer()
+    await selectPurpose()
+    await pressButton('Add box')
+
+    await simulateBackground(services, 61_000)
+    await answerAuthenticationPrompt(services, 'success')
+
+    expect(await screen.findByRole('button', { name: /^Box 1/ })).toBeOnTheScreen()
   })
 
   it('returns to the document when discarding is confirmed', async () => {
