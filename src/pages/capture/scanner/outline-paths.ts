@@ -1,4 +1,4 @@
-import { getDistance, mapQuad, type Point, type Quad } from '@/domain/geometry'
+import { clampNumber, getDistance, mapQuad, type Point, type Quad } from '@/domain/geometry'
 import { CORNER_INDICES, getCorner } from '@/domain/quad'
 import { interpolatePoints } from '@/domain/vector'
 
@@ -15,7 +15,9 @@ function formatPoint({ x, y }: Point): string {
 /** Moves at most half of the way. A negative `distance` moves away from `target`. */
 function movePointTowards(point: Point, target: Point, distance: number): Point {
   'worklet'
-  return interpolatePoints(point, target, Math.min(distance / getDistance(point, target), 0.5))
+  // The ratio is infinite for coincident points, and native Skia throws on a path with NaN.
+  const ratio = clampNumber(distance / getDistance(point, target), -0.5, 0.5)
+  return interpolatePoints(point, target, ratio)
 }
 
 /** Returns SVG path data, without its first command, that runs `armLength` along both sides. */

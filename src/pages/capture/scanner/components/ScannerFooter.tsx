@@ -28,17 +28,17 @@ export function ScannerFooter({
 
   return (
     <ScreenFooter className='flex-row items-center'>
-      {canChangeFormat ? (
-        <>
-          <IconButton {...importProps} />
-          <FormatSwitch
-            value={format}
-            onChange={fixedFormat => store.setState({ fixedFormat })}
-            className='flex-1'
-          />
-        </>
+      {canChangeFormat || onSkip ? (
+        <IconButton {...importProps} />
       ) : (
-        <Button {...importProps} variant='neutral' size='small' className='shrink grow' />
+        <Button {...importProps} variant='neutral' size='small' className='flex-1' />
+      )}
+      {canChangeFormat && (
+        <FormatSwitch
+          value={format}
+          onChange={fixedFormat => store.setState({ fixedFormat })}
+          className='flex-1'
+        />
       )}
       {onSkip && (
         <Button
