@@ -23,6 +23,7 @@
   inset: 0;
   display: flex;
   flex-direction: column;
+  user-select: none;
   overflow: clip;
 }
 .phone * {
