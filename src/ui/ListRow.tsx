@@ -12,6 +12,8 @@ import type { Tone } from './tones'
 
 interface RowContentProps {
   title: string
+  /** Follows the title, or wraps below it. */
+  badge?: ReactNode
   subtitle?: string
   icon?: IconComponent
   tone?: Tone
@@ -20,6 +22,7 @@ interface RowContentProps {
 /** A row that is not interactive. */
 export function ListRow({
   title,
+  badge,
   subtitle,
   icon,
   tone = 'neutral',
@@ -29,9 +32,16 @@ export function ListRow({
     <View className='min-h-14 flex-row items-center gap-3 py-2'>
       {icon && <IconChip icon={icon} tone={tone} size={40} />}
       <View className='flex-1'>
-        <Text variant='label' color={tone === 'danger' ? 'danger' : 'foreground'}>
-          {title}
-        </Text>
+        <View className='flex-row flex-wrap items-center gap-x-2'>
+          <Text
+            variant='label'
+            color={tone === 'danger' ? 'danger' : 'foreground'}
+            className='shrink'
+          >
+            {title}
+          </Text>
+          {badge}
+        </View>
         {subtitle !== undefined && (
           <Text variant='caption' color={tone === 'warning' ? 'warning' : 'muted'}>
             {subtitle}
@@ -92,16 +102,9 @@ export function RadioRow({ isSelected, onPress, ...contentProps }: RadioRowProps
 interface SwitchRowProps extends RowContentProps {
   isOn: boolean
   onChange(isOn: boolean): void
-  badge?: ReactNode
 }
 
-export function SwitchRow({ isOn, onChange, badge, ...contentProps }: SwitchRowProps): ReactNode {
-  const accessory = (
-    <View className='flex-row items-center gap-2'>
-      {badge}
-      <SwitchMark isOn={isOn} />
-    </View>
-  )
+export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps): ReactNode {
   return (
     <Pressable
       role='switch'
@@ -109,7 +112,7 @@ export function SwitchRow({ isOn, onChange, badge, ...contentProps }: SwitchRowP
       onPress={() => void onChange(!isOn)}
       className='active:opacity-60'
     >
-      <ListRow {...contentProps} accessory={accessory} />
+      <ListRow {...contentProps} accessory={<SwitchMark isOn={isOn} />} />
     </Pressable>
   )
 }
