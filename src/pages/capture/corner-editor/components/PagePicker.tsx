@@ -2,6 +2,7 @@ import { ArrowsDownUpIcon } from 'phosphor-react-native/src/icons/ArrowsDownUp'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
 import type { Quad, Size } from '@/domain/geometry'
 import { splitQuad } from '@/domain/passport-pages'
@@ -14,6 +15,9 @@ import { HalfOption } from './HalfOption'
 import { PageButton } from './PageButton'
 
 export const PAGE_PICKER_HEIGHT_PT = 52
+
+/** A narrower screen has no room for a caption between the three buttons. */
+const MIN_CAPTION_SCREEN_WIDTH_PT = 375
 
 const PROMPT_TEXT_PROPS = {
   adjustsFontSizeToFit: true,
@@ -50,6 +54,7 @@ export function PagePicker({
   onChange,
 }: PagePickerProps): ReactNode {
   const { t } = useTranslation()
+  const hasRoomForCaption = useSafeAreaFrame().width >= MIN_CAPTION_SCREEN_WIDTH_PT
   const halves = outline.halves ?? splitQuad(outline.quad, photoSize)
   return (
     <View
@@ -66,6 +71,11 @@ export function PagePicker({
         </PageButton>
       ) : (
         <HalvesPrompt />
+      )}
+      {otherPage && hasRoomForCaption && (
+        <Text variant='caption' color='muted' className='flex-1 text-right' {...PROMPT_TEXT_PROPS}>
+          {t('cornerEditor.halves.caption')}
+        </Text>
       )}
       <View
         role='radiogroup'
