@@ -1,6 +1,7 @@
 import {
   clampNumber,
   createFullImageQuad,
+  getDistance,
   mapQuad,
   type Point,
   type Quad,
@@ -28,4 +29,10 @@ export function getRectCorners(rect: Rect): Quad {
 export function clampPoint(point: Point, { x, y, width, height }: Rect): Point {
   'worklet'
   return { x: clampNumber(point.x, x, x + width), y: clampNumber(point.y, y, y + height) }
+}
+
+/** Returns 0 for a point inside `rect`. */
+export function getDistanceToRect(point: Point, rect: Rect): number {
+  'worklet'
+  return getDistance(point, clampPoint(point, rect))
 }

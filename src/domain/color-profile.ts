@@ -1,5 +1,6 @@
 import { concatenateBytes, hasSignatureAt } from './bytes'
 import { listJpegSegments, SEGMENT_HEADER_BYTE_LENGTH } from './jpeg-segments'
+import { getDotProduct } from './vector'
 
 /** Begins the APP2 segment of a profile that is stored as chunk 1 of 1. */
 const ICC_SEGMENT_SIGNATURE = 'ICC_PROFILE\x00\x01\x01'
@@ -38,10 +39,6 @@ function readPrimary(profile: Uint8Array, tagSignature: string): Vector3 | null 
     return [readValue(8), readValue(12), readValue(16)]
   }
   return null
-}
-
-function getDotProduct(first: Vector3, second: Vector3): number {
-  return first[0] * second[0] + first[1] * second[1] + first[2] * second[2]
 }
 
 /** Returns null for sRGB, and for a profile without primaries, such as greyscale or CMYK. */

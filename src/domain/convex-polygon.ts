@@ -9,7 +9,7 @@ import {
 
 export type Polygon = readonly Point[]
 
-function getSides(polygon: Polygon): Line[] {
+export function getSides(polygon: Polygon): Line[] {
   'worklet'
   return polygon.map((start, index) => [start, polygon[(index + 1) % polygon.length] ?? start])
 }

@@ -1,4 +1,4 @@
-import { clampPoint, getBoundingRect, getRectCenter } from './bounds'
+import { clampPoint, getBoundingRect, getDistanceToRect, getRectCenter } from './bounds'
 import {
   fitRect,
   getDistance,
@@ -58,7 +58,7 @@ export function frameQuad(unzoomedQuad: Quad, { viewSize, handleArea }: EditorLa
 }
 
 function isNearRect(point: Point, rect: Rect): boolean {
-  return getDistance(point, clampPoint(point, rect)) <= AREA_TOLERANCE_PT
+  return getDistanceToRect(point, rect) <= AREA_TOLERANCE_PT
 }
 
 /**

@@ -1,6 +1,7 @@
 // Touch handling for the redaction editor. It runs on the UI thread. Points and `sideRect` are in
 // view coordinates with the zoom applied, so touch targets have the same size at every zoom level.
-import { clampNumber, getDistance, type Point, type Rect } from './geometry'
+import { getDistanceToRect } from './bounds'
+import { getDistance, type Point, type Rect } from './geometry'
 import { createRedaction, getRedactionRect, moveRedaction, type Redaction } from './redaction'
 import { replaceRedaction, type SideRedactions } from './side-redactions'
 
@@ -18,14 +19,6 @@ export type RedactionDrag = { start: Point; initial: SideRedactions } & (
 export function getSidePoint(point: Point, sideRect: Rect): Point {
   'worklet'
   return { x: (point.x - sideRect.x) / sideRect.width, y: (point.y - sideRect.y) / sideRect.height }
-}
-
-function getDistanceToRect(point: Point, { x, y, width, height }: Rect): number {
-  'worklet'
-  return getDistance(point, {
-    x: clampNumber(point.x, x, x + width),
-    y: clampNumber(point.y, y, y + height),
-  })
 }
 
 /** Of several boxes that contain `point` it returns the smallest, so that each can be reached. */

@@ -56,3 +56,8 @@ export function intersectLines([start, end]: Line, other: Line): Point {
   const endDistance = getSignedDistance(end, other)
   return interpolatePoints(start, end, startDistance / (startDistance - endDistance))
 }
+
+/** `first` and `second` have the same length. */
+export function getDotProduct(first: readonly number[], second: readonly number[]): number {
+  return first.reduce((sum, value, index) => sum + value * second[index]!, 0)
+}

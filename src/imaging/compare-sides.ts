@@ -1,5 +1,6 @@
 import type { DocumentCrop } from '@/domain/document-format'
 import { rotateQuad } from '@/domain/quad'
+import { getDotProduct } from '@/domain/vector'
 import type { CardScanner, RgbaImage } from '@/services/card-scanner'
 
 import { BYTES_PER_PIXEL } from './skia-image'
@@ -28,10 +29,6 @@ async function computeGradient(
     for (let x = 2; x < width - 2; x++) gradient.push(getGreen(x + 1, y) - getGreen(x - 1, y))
   }
   return gradient
-}
-
-function getDotProduct(first: number[], second: number[]): number {
-  return first.reduce((sum, value, index) => sum + value * second[index]!, 0)
 }
 
 /** Returns true when both crops show the same printed side, either way up. */

@@ -1,5 +1,6 @@
 import { getSideSizeMm } from '@/domain/document-format'
 import { createFullImageQuad, mapQuad, type Point, type Quad, type Size } from '@/domain/geometry'
+import { rotatePoint } from '@/domain/vector'
 
 import { type SpecimenName, SPECIMENS } from '../specimen-catalog'
 import { mapUnitPoint } from './homography'
@@ -27,12 +28,6 @@ const LOWER_HALF_OF_UNIT_SQUARE: Quad = [
   { x: 0, y: 1 },
 ]
 
-function rotatePoint({ x, y }: Point, angleDegrees: number): Point {
-  const cosine = Math.cos(angleDegrees * RADIANS_PER_DEGREE)
-  const sine = Math.sin(angleDegrees * RADIANS_PER_DEGREE)
-  return { x: x * cosine - y * sine, y: x * sine + y * cosine }
-}
-
 /** Returns the specimen's corners as a pinhole camera that points at its centre sees them. */
 export function projectQuad(specimen: SpecimenName, imageSize: Size, pose: Pose): Quad {
   const {
@@ -52,11 +47,14 @@ export function projectQuad(specimen: SpecimenName, imageSize: Size, pose: Pose)
   return mapQuad(createFullImageQuad({ width, height }), corner => {
     const centered = { x: corner.x - width / 2, y: corner.y - height / 2 }
     // In this frame the tilt axis is the x axis.
-    const { x, y } = rotatePoint(centered, rotationDegrees - tiltDirectionDegrees)
+    const { x, y } = rotatePoint(
+      centered,
+      (rotationDegrees - tiltDirectionDegrees) * RADIANS_PER_DEGREE,
+    )
     const scale = focalLengthPx / (focalLengthPx - y * Math.sin(tilt))
     const offset = rotatePoint(
       { x: x * scale, y: y * Math.cos(tilt) * scale },
-      tiltDirectionDegrees,
+      tiltDirectionDegrees * RADIANS_PER_DEGREE,
     )
     return { x: center.x * imageSize.width + offset.x, y: center.y * imageSize.height + offset.y }
   })
